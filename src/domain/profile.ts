@@ -1,0 +1,121 @@
+import { CARBURETTORS, type Engine, type FixedParts, formatEngineName, type Homologation } from './engine';
+import { REFERENCE_FUEL } from './fuel';
+import type { SyncedRecord } from './syncedRecord';
+import type { TrackType } from './track';
+
+/** A jet and clip that ran well on one engine, with the air and fuel of that day. */
+export interface Baseline {
+  mainJet: number;
+  clip: number;
+  densityKgM3: number;
+  fuelJetFactor: number;
+}
+
+/** The fields of a profile that the user edits. */
+export interface ProfileDraft {
+  name: string;
+  engineId: string;
+  homologationId: string;
+  floatType: string;
+  floatHeightMm: number | null;
+  oil: string;
+  trackType: TrackType;
+  fuelId: string;
+  customAfr: number | null;
+  customDensity: number | null;
+  highAdjPct: number;
+  midAdjPct: number;
+  baseline: Baseline | null;
+  confirmedParts: FixedParts | null;
+  /** Ascending. Empty when the user has not listed any. */
+  availableJetSizes: number[];
+}
+
+export interface EngineProfile extends ProfileDraft, SyncedRecord {}
+
+/** Returns the engine's name, numbered if `existingNames` contains it. */
+export function suggestProfileName(engine: Engine, existingNames: readonly string[]): string {
+  const baseName = formatEngineName(engine);
+  let name = baseName;
+  for (let suffix = 2; existingNames.includes(name); suffix += 1) name = `${baseName} ${suffix}`;
+  return name;
+}
+
+export function createProfileDraft(engine: Engine, name: string): ProfileDraft {
+  return {
+    name,
+    engineId: engine.id,
+    homologationId: engine.homologations[0].id,
+    floatType: '',
+    floatHeightMm: null,
+    oil: '',
+    trackType: 'sprint',
+    fuelId: REFERENCE_FUEL.id,
+    customAfr: null,
+    customDensity: null,
+    highAdjPct: 0,
+    midAdjPct: 0,
+    baseline: null,
+    confirmedParts: null,
+    availableJetSizes: [],
+  };
+}
+
+export function getFixedParts(draft: ProfileDraft, homologation: Homologation): FixedParts {
+  const { needle, sprayNozzle, idleDiffuser, idleJet } = draft.confirmedParts ?? homologation;
+  return { needle, sprayNozzle, idleDiffuser, idleJet };
+}
+
+function normalizePartName(name: string): string {
+  return name.replace(/[\s-]/g, '').toUpperCase();
+}
+
+/** Compares the needle and spray nozzle, the parts that a main jet size depends on. "dp268" equals "DP 268". */
+export function hasSameMeteringParts(first: FixedParts, second: Pick<FixedParts, 'needle' | 'sprayNozzle'>): boolean {
+  return (
+    normalizePartName(first.needle) === normalizePartName(second.needle) &&
+    normalizePartName(first.sprayNozzle) === normalizePartName(second.sprayNozzle)
+  );
+}
+
+/** True when the catalog has no safe starting jet for this engine with these parts. */
+export function isBaselineRequired(draft: ProfileDraft, homologation: Homologation): boolean {
+  return homologation.requiresBaseline || !hasSameMeteringParts(homologation, getFixedParts(draft, homologation));
+}
+
+/** Adjustments are relative to the base jet, so they reset with it. */
+export function setBaseline<Draft extends ProfileDraft>(draft: Draft, baseline: Baseline | null): Draft {
+  return { ...draft, baseline, highAdjPct: 0, midAdjPct: 0 };
+}
+
+export function changeEngine(draft: ProfileDraft, engine: Engine): ProfileDraft {
+  if (engine.id === draft.engineId) return draft;
+  return {
+    ...setBaseline(draft, null),
+    engineId: engine.id,
+    homologationId: engine.homologations[0].id,
+    confirmedParts: null,
+    floatType: CARBURETTORS[engine.carb].floatTypes.includes(draft.floatType) ? draft.floatType : '',
+  };
+}
+
+function clearBaselineIfPartsDiffer(draft: ProfileDraft, homologation: Homologation, parts: FixedParts): ProfileDraft {
+  return hasSameMeteringParts(getFixedParts(draft, homologation), parts) ? draft : setBaseline(draft, null);
+}
+
+export function changeHomologation(draft: ProfileDraft, current: Homologation, next: Homologation): ProfileDraft {
+  if (next.id === current.id) return draft;
+  return { ...clearBaselineIfPartsDiffer(draft, current, next), homologationId: next.id, confirmedParts: null };
+}
+
+export function confirmParts(draft: ProfileDraft, homologation: Homologation, parts: FixedParts): ProfileDraft {
+  return { ...clearBaselineIfPartsDiffer(draft, homologation, parts), confirmedParts: parts };
+}
+
+/** Falls back to the newest of `profiles` when `activeProfileId` is unset or was deleted. */
+export function selectActiveProfile(
+  profiles: readonly EngineProfile[],
+  activeProfileId: string | null,
+): EngineProfile | null {
+  return profiles.find(({ id }) => id === activeProfileId) ?? profiles[0] ?? null;
+}
