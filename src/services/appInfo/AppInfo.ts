@@ -1,0 +1,6 @@
+export interface AppInfo {
+  version: string;
+  /** The origin of the backend, without a trailing slash. */
+  apiUrl: string;
+  supportEmail: string;
+}

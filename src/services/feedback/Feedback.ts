@@ -1,0 +1,11 @@
+export interface ProblemReport {
+  recipient: string;
+  subject: string;
+  body: string;
+}
+
+export interface Feedback {
+  /** Resolves to false when the user cancels. */
+  sendReport: (report: ProblemReport) => Promise<boolean>;
+  openReviewPage: () => Promise<void>;
+}

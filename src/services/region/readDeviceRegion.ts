@@ -1,0 +1,14 @@
+import { getLocales } from 'expo-localization';
+
+import type { Region } from '../../domain/settings';
+
+const TEMPERATURE_UNITS_BY_NAME = { celsius: 'C', fahrenheit: 'F' } as const;
+
+export function readDeviceRegion(): Region {
+  const [locale] = getLocales();
+  return {
+    usesUsUnits: locale.measurementSystem === 'us',
+    tempUnit: locale.temperatureUnit ? TEMPERATURE_UNITS_BY_NAME[locale.temperatureUnit] : null,
+    decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
+  };
+}

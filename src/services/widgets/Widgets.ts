@@ -1,0 +1,5 @@
+import type { GlanceTimelineEntry } from '../../contracts/glancePayload';
+
+export interface Widgets {
+  replaceTimeline: (entries: GlanceTimelineEntry[]) => Promise<void>;
+}

@@ -1,0 +1,13 @@
+import { createWidget } from 'expo-widgets';
+
+import { JetWidget } from '../../widgets/JetWidget';
+import type { Widgets } from './Widgets';
+
+export function createDeviceWidgets(): Widgets {
+  // The name must equal the widget's `name` in app.config.ts.
+  const widget = createWidget('JetWidget', JetWidget);
+  return {
+    replaceTimeline: async (entries) =>
+      widget.updateTimeline(entries.map(({ timeMs, payload }) => ({ date: new Date(timeMs), props: payload }))),
+  };
+}
