@@ -1,0 +1,13 @@
+import { getActiveTrackDay } from '../domain/trackDay';
+import type { AppContainer } from './createAppContainer';
+
+/** The handler of the background task. It needs no React tree. */
+export async function runBackgroundRefresh(container: AppContainer): Promise<void> {
+  const { services, stores } = container;
+  await container.launchStateLoaded;
+  if (getActiveTrackDay(stores.trackDay.getState().trackDay, services.clock.getNowMs()))
+    await container.refreshWeather('background');
+  await container.reconcileTrackDay();
+  // iOS suspends the process when the handler resolves.
+  await stores.persistence.waitForWrites();
+}

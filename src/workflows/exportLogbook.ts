@@ -1,0 +1,15 @@
+import { format } from 'date-fns/format';
+
+import { findTrack } from '../catalog/tracks';
+import { formatRunsCsv } from '../contracts/runsCsv';
+import type { Run } from '../domain/run';
+import type { WorkflowContext } from './WorkflowContext';
+
+export async function exportLogbook({ services, stores }: WorkflowContext, runs: readonly Run[]): Promise<void> {
+  const csvText = formatRunsCsv(runs, {
+    units: stores.settings.getState(),
+    decimalSeparator: services.region.decimalSeparator,
+    getTrackName: (trackId) => findTrack(trackId)?.name ?? null,
+  });
+  await services.sharing.shareCsv(`pitjet-logbook-${format(services.clock.getNowMs(), 'yyyy-MM-dd')}.csv`, csvText);
+}
