@@ -1,0 +1,74 @@
+import { roundToDecimals } from '../../../src/domain/rounding';
+import { HOUR_MS, toIsoTime } from '../../../src/domain/time';
+import type { ForecastHour, WeatherQuery, WeatherReport } from '../../../src/domain/weather';
+import { type Forecast, LAPSE_RATE_K_PER_M } from './forecastParser';
+import type { NearestObservation } from './StationIndex';
+
+const FORECAST_HORIZON_MS = 48 * HOUR_MS;
+
+function adjustTemperatureC(tempC: number, fromAltitudeM: number, toAltitudeM: number): number {
+  return roundToDecimals(tempC - LAPSE_RATE_K_PER_M * (toAltitudeM - fromAltitudeM), 1);
+}
+
+/** Selects the current hour and the next 48 by time, because the steps of a forecast widen. */
+function listForecastHours(forecast: Forecast | null, altitudeM: number, nowMs: number): ForecastHour[] {
+  if (!forecast) return [];
+  return forecast.steps
+    .filter(({ timeMs }) => timeMs > nowMs - HOUR_MS && timeMs <= nowMs + FORECAST_HORIZON_MS)
+    .map(({ time, tempC, rhPct, pressureHpa }) => ({
+      time,
+      tempC: adjustTemperatureC(tempC, forecast.altitudeM, altitudeM),
+      rhPct,
+      pressureHpa,
+    }));
+}
+
+function createStationReport(
+  query: WeatherQuery,
+  { observation, distanceKm }: NearestObservation,
+  forecast: Forecast | null,
+  nowMs: number,
+): WeatherReport {
+  const altitudeM = query.altitudeM ?? observation.elevationM;
+  return {
+    tempC: adjustTemperatureC(observation.tempC, observation.elevationM, altitudeM),
+    rhPct: roundToDecimals(observation.rhPct, 1),
+    pressureHpa: roundToDecimals(observation.qnhHpa, 1),
+    pressureKind: 'sea',
+    altitudeM,
+    fetchedAt: toIsoTime(observation.observedAtMs),
+    source: 'NOAA Aviation Weather Center',
+    station: { id: observation.stationId, distanceKm: roundToDecimals(distanceKm, 1) },
+    hourly: listForecastHours(forecast, altitudeM, nowMs),
+  };
+}
+
+function createForecastReport(query: WeatherQuery, forecast: Forecast, nowMs: number): WeatherReport | null {
+  const altitudeM = query.altitudeM ?? forecast.altitudeM;
+  const hourly = listForecastHours(forecast, altitudeM, nowMs);
+  const [currentHour] = hourly;
+  if (!currentHour || Date.parse(currentHour.time) > nowMs) return null;
+  const { tempC, rhPct, pressureHpa, time } = currentHour;
+  return {
+    tempC,
+    rhPct,
+    pressureHpa,
+    pressureKind: 'sea',
+    altitudeM,
+    fetchedAt: time,
+    source: 'MET Norway forecast',
+    station: null,
+    hourly,
+  };
+}
+
+/** Returns null when there is neither a station nor a forecast for the current hour. */
+export function createWeatherReport(
+  query: WeatherQuery,
+  nearest: NearestObservation | null,
+  forecast: Forecast | null,
+  nowMs: number,
+): WeatherReport | null {
+  if (nearest) return createStationReport(query, nearest, forecast, nowMs);
+  return forecast && createForecastReport(query, forecast, nowMs);
+}
