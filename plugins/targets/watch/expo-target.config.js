@@ -1,0 +1,12 @@
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (config) => ({
+  type: 'watch',
+  name: 'PitjetWatchApp',
+  displayName: config.name,
+  bundleIdentifier: '.watch',
+  deploymentTarget: '10.0',
+  icon: '../../../assets/icon.png',
+  colors: { $accent: config.primaryColor },
+  frameworks: ['WatchConnectivity', 'WidgetKit'],
+  entitlements: { 'com.apple.security.application-groups': [`group.${config.ios.bundleIdentifier}`] },
+});
