@@ -1,0 +1,59 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, useColors } from '../ui/theme';
+import { CONTENT_STYLE } from './contentStyle';
+
+interface ScreenLayoutProps extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'maintainVisibleContentPosition' | 'refreshControl'
+> {
+  header?: ReactNode;
+  /** Stays below the content, above the home indicator. */
+  footer?: ReactNode;
+  /** Set when `children` is a virtualized list, which scrolls by itself. */
+  hasOwnScrolling?: boolean;
+  children: ReactNode;
+}
+
+/** Owns the safe areas, the maximum width, scrolling and keyboard avoidance of a screen. */
+export function ScreenLayout({
+  header,
+  footer,
+  hasOwnScrolling,
+  children,
+  ...scrollProps
+}: ScreenLayoutProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const contentBottomInset = footer || isAboveTabBar ? 0 : insets.bottom;
+
+  return (
+    <View style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}>
+      <View style={[CONTENT_STYLE, { paddingTop: 4, paddingBottom: 8 }]}>{header}</View>
+      {hasOwnScrolling ? (
+        <View style={[CONTENT_STYLE, { flex: 1 }]}>{children}</View>
+      ) : (
+        <ScrollView
+          // iOS insets the content by the keyboard and scrolls the focused field into view.
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={32}
+          contentContainerStyle={[CONTENT_STYLE, { flexGrow: 1, paddingBottom: contentBottomInset + SPACING.screen }]}
+          {...scrollProps}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? (
+        <View style={[CONTENT_STYLE, { gap: 8, paddingTop: 10, paddingBottom: Math.max(insets.bottom, SPACING.gap) }]}>
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { joinDetails } from '../domain/numberFormat';
+import { calculateDistanceKm, formatDistance, type Position } from '../domain/position';
+import { createTrackSearch, formatTrackLocation, type ListedTrack, sortTracksByDistance } from '../domain/track';
+import { type AltitudeUnit, formatQuantity } from '../domain/units';
+import { EmptyState } from './EmptyState';
+import { TextField } from './form/TextField';
+import { GroupedRow } from './GroupedRow';
+import { Icon } from './Icon';
+import { ListCard } from './ListCard';
+import { ListRow } from './ListRow';
+import { SectionLabel } from './SectionLabel';
+import { RADIUS, SPACING, useColors } from './theme';
+
+const MAX_QUERY_LENGTH = 80;
+
+interface TrackPickerProps {
+  tracks: readonly ListedTrack[];
+  selectedTrackId: string | null;
+  /** Sorts the tracks by their distance from here. */
+  position: Position | null;
+  altUnit: AltitudeUnit;
+  onSelect: (track: ListedTrack | null) => void;
+}
+
+export function TrackPicker({ tracks, selectedTrackId, position, altUnit, onSelect }: TrackPickerProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  const searchTracks = useMemo(() => {
+    const sortedTracks = position
+      ? sortTracksByDistance(tracks, position)
+      : [...tracks].sort((first, second) => first.name.localeCompare(second.name));
+    return createTrackSearch(sortedTracks);
+  }, [tracks, position]);
+  const matches = searchTracks(query);
+
+  function describeTrack(track: ListedTrack): string {
+    const distance = position && `${formatDistance(calculateDistanceKm(position, track), altUnit)} away`;
+    return joinDetails([formatTrackLocation(track), formatQuantity(track.altitudeM, altUnit), distance]);
+  }
+
+  return (
+    <>
+      <View style={[styles.search, { backgroundColor: colors.surfaceMuted }]}>
+        <Icon name="search" color="textMuted" />
+        <TextField
+          accessibilityLabel="Search tracks"
+          placeholder="Name or town"
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          returnKeyType="search"
+          clearButtonMode="while-editing"
+        />
+      </View>
+      <FlatList
+        data={matches}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.screen }}
+        ListHeaderComponent={
+          query === '' ? (
+            <View style={styles.header}>
+              {selectedTrackId !== null && (
+                <ListCard>
+                  <ListRow icon="locationOff" title="I am somewhere else" onPress={() => onSelect(null)} />
+                </ListCard>
+              )}
+              <SectionLabel>{position ? 'Nearest first' : `${tracks.length} tracks`}</SectionLabel>
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title="No track matches"
+            message="Try the town, or enter the altitude yourself."
+            action={{ label: 'Enter the altitude', onPress: () => onSelect(null) }}
+          />
+        }
+        renderItem={({ item: track, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>
+            <ListRow
+              title={track.name}
+              subtitle={describeTrack(track)}
+              isSelected={track.id === selectedTrackId}
+              onPress={() => onSelect(track)}
+            />
+          </GroupedRow>
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 2,
+    borderRadius: RADIUS.control,
+  },
+  header: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { type Unit, UNITS } from '../domain/units';
+import { SegmentedControl } from './SegmentedControl';
+
+interface UnitPickerProps<Value> {
+  accessibilityLabel: string;
+  units: readonly Value[];
+  value: Value;
+  onChange: (unit: Value) => void;
+}
+
+export function UnitPicker<Value extends Unit>({ units, ...controlProps }: UnitPickerProps<Value>): ReactNode {
+  return (
+    <SegmentedControl options={units.map((unit) => ({ value: unit, label: UNITS[unit].symbol }))} {...controlProps} />
+  );
+}

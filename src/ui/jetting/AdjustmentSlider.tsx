@@ -1,0 +1,79 @@
+import Slider from '@react-native-community/slider';
+import { type ReactNode, use, useRef } from 'react';
+
+import { ADJUSTMENT_RANGE_PCT, clampToRange } from '../../domain/limits';
+import { formatSignedPct } from '../../domain/numberFormat';
+import { Column, Row } from '../Flex';
+import { HapticContext } from '../HapticContext';
+import { Stepper } from '../Stepper';
+import { Text } from '../Text';
+import { MIN_TARGET_SIZE, useColors } from '../theme';
+
+/** The slider's scale is the percentage of the unadjusted value, because the library treats a value of 0 as unset. */
+const NEUTRAL_POSITION = 100;
+
+interface AdjustmentSliderProps {
+  label: string;
+  partName: string;
+  valuePct: number;
+  /** Called for each step of a drag. */
+  onPreview: (valuePct: number) => void;
+  /** Called on release, and for a change without a drag. */
+  onCommit: (valuePct: number) => void;
+}
+
+function toAdjustmentPct(position: number): number {
+  return clampToRange(Math.round(position) - NEUTRAL_POSITION, ADJUSTMENT_RANGE_PCT);
+}
+
+export function AdjustmentSlider({ label, partName, valuePct, onPreview, onCommit }: AdjustmentSliderProps): ReactNode {
+  const colors = useColors();
+  const playHaptic = use(HapticContext);
+  const isDraggingRef = useRef(false);
+  const valueText = formatSignedPct(valuePct, 0);
+
+  return (
+    <Column gap={4}>
+      <Row justify="space-between">
+        <Text>
+          {label} <Text color="textMuted">· {partName}</Text>
+        </Text>
+        <Text variant="heading">{valueText}</Text>
+      </Row>
+      <Stepper
+        quantityName={`${label.toLowerCase()} adjustment`}
+        value={valuePct}
+        range={ADJUSTMENT_RANGE_PCT}
+        onChange={onCommit}
+      >
+        <Slider
+          aria-label={`${label} adjustment`}
+          accessibilityLabel={`${label} adjustment`}
+          accessibilityValue={{ text: valueText }}
+          minimumValue={NEUTRAL_POSITION + ADJUSTMENT_RANGE_PCT.min}
+          maximumValue={NEUTRAL_POSITION + ADJUSTMENT_RANGE_PCT.max}
+          step={1}
+          value={NEUTRAL_POSITION + valuePct}
+          onSlidingStart={() => {
+            isDraggingRef.current = true;
+          }}
+          onValueChange={(position) => {
+            if (toAdjustmentPct(position) === valuePct) return;
+            playHaptic();
+            if (isDraggingRef.current) onPreview(toAdjustmentPct(position));
+            else onCommit(toAdjustmentPct(position));
+          }}
+          onSlidingComplete={(position) => {
+            isDraggingRef.current = false;
+            onCommit(toAdjustmentPct(position));
+          }}
+          minimumTrackTintColor={colors.border}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.text}
+          thumbSize={28}
+          style={{ flex: 1, height: MIN_TARGET_SIZE }}
+        />
+      </Stepper>
+    </Column>
+  );
+}
