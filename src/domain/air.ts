@@ -1,6 +1,11 @@
 export const PRESSURE_KINDS = ['sea', 'station'] as const;
 export type PressureKind = (typeof PRESSURE_KINDS)[number];
 
+export const PRESSURE_KIND_LABELS: Record<PressureKind, string> = {
+  sea: 'Sea-level pressure',
+  station: 'Station pressure',
+};
+
 export interface PressureReading {
   pressureHpa: number;
   pressureKind: PressureKind;
@@ -17,8 +22,6 @@ export interface AirProperties {
   densityKgM3: number;
   densityAltM: number;
   relHpPct: number;
-  /** Null for dry air, which has no dew point. */
-  dewPointC: number | null;
 }
 
 export const ZERO_CELSIUS_K = 273.15;
@@ -53,9 +56,14 @@ export function calculateRelativeHumidityPct(tempC: number, dewPointC: number): 
   return (100 * calculateSaturationPressureHpa(dewPointC)) / calculateSaturationPressureHpa(tempC);
 }
 
-/** The inverse of `calculateSaturationPressureHpa`. `vapourPressureHpa` must be positive. */
-function calculateDewPointC(vapourPressureHpa: number): number {
-  const exponent = Math.log10(vapourPressureHpa / TETENS.pressureHpa);
+function calculateVapourPressureHpa(tempC: number, rhPct: number): number {
+  return (calculateSaturationPressureHpa(tempC) * rhPct) / 100;
+}
+
+/** Inverts `calculateSaturationPressureHpa`. Null for dry air, which has no dew point. */
+export function calculateDewPointC(tempC: number, rhPct: number): number | null {
+  if (rhPct === 0) return null;
+  const exponent = Math.log10(calculateVapourPressureHpa(tempC, rhPct) / TETENS.pressureHpa);
   return (TETENS.offsetC * exponent) / (TETENS.slope - exponent);
 }
 
@@ -63,7 +71,7 @@ function calculateDewPointC(vapourPressureHpa: number): number {
 export function calculateAirProperties(reading: AirReading): AirProperties {
   const stationPressureHpa = convertPressureKind(reading, 'station');
   const tempK = reading.tempC + ZERO_CELSIUS_K;
-  const vapourPressureHpa = (calculateSaturationPressureHpa(reading.tempC) * reading.rhPct) / 100;
+  const vapourPressureHpa = calculateVapourPressureHpa(reading.tempC, reading.rhPct);
   const dryDensityKgM3 = ((stationPressureHpa - vapourPressureHpa) * 100) / (DRY_AIR_GAS_CONSTANT * tempK);
   const densityKgM3 = dryDensityKgM3 + (vapourPressureHpa * 100) / (VAPOUR_GAS_CONSTANT * tempK);
 
@@ -72,6 +80,5 @@ export function calculateAirProperties(reading: AirReading): AirProperties {
     densityKgM3,
     densityAltM: 44330.8 * (1 - (densityKgM3 / ISA_DENSITY_KG_M3) ** 0.234969),
     relHpPct: (100 * dryDensityKgM3) / ISA_DENSITY_KG_M3,
-    dewPointC: vapourPressureHpa > 0 ? calculateDewPointC(vapourPressureHpa) : null,
   };
 }

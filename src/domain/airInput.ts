@@ -1,6 +1,6 @@
 import type { AirReading, PressureKind } from './air';
 import { ALTITUDE_RANGE_M, HUMIDITY_RANGE_PCT, isInRange, PRESSURE_RANGE_HPA, TEMPERATURE_RANGE_C } from './limits';
-import { type FieldResult, formatFieldText, type NumberField, parseField } from './numberField';
+import { type FieldResult, formatFieldText, type NumberField, parseField, unwrapFieldResult } from './numberField';
 import { joinUnit } from './numberFormat';
 import { getStationPressureRange } from './pressureRules';
 import { defineUnit, type UnitPreferences, UNITS } from './units';
@@ -56,6 +56,18 @@ export function parseAirFields(input: AirInput, units: UnitPreferences): Record<
     rhPct: parseField(input.rhPct, fields.rhPct),
     pressureHpa: parsePressure(input, fields.pressureHpa, altitudeM.value),
     altitudeM,
+  };
+}
+
+/** `input` must be valid. */
+export function parseAirInput(input: AirInput, units: UnitPreferences): AirReading {
+  const results = parseAirFields(input, units);
+  return {
+    tempC: unwrapFieldResult(results.tempC),
+    rhPct: unwrapFieldResult(results.rhPct),
+    pressureHpa: unwrapFieldResult(results.pressureHpa),
+    altitudeM: unwrapFieldResult(results.altitudeM),
+    pressureKind: input.pressureKind,
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Range } from './limits';
+import { joinDetails } from './numberFormat';
 
 export const CARBURETTOR_IDS = ['PHBG18', 'VHSH30'] as const;
 export type CarburettorId = (typeof CARBURETTOR_IDS)[number];
@@ -56,4 +57,8 @@ export function listFixedParts(parts: FixedParts): { label: string; value: strin
     ...(parts.idleDiffuser === null ? [] : [{ label: 'Idle diffuser', value: parts.idleDiffuser }]),
     { label: 'Idle jet', value: String(parts.idleJet) },
   ];
+}
+
+export function formatFixedParts({ needle, sprayNozzle, idleDiffuser, idleJet }: FixedParts): string {
+  return joinDetails([needle, sprayNozzle, idleDiffuser, `idle ${idleJet}`]);
 }

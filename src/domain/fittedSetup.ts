@@ -1,6 +1,9 @@
 import type { Calculation } from './calculation';
 import { calculateChangePct } from './rounding';
-import { type FittedRun, isFittedRunOf, type Run } from './run';
+import { type FittedRun, isFittedRunOf, RATING_FIELDS, type Run } from './run';
+import { HOUR_MS } from './time';
+
+const RATING_WINDOW_MS = 3 * HOUR_MS;
 
 export interface FittedComparison {
   run: FittedRun;
@@ -32,4 +35,10 @@ export function describeFittedChange({ mainJetChange, clipChange }: FittedCompar
   if (mainJetChange === 0) return clipChange === 0 ? 'Keep what is fitted' : `Move the clip to ${recommendedClip}`;
   const jetAdvice = `Go ${Math.abs(mainJetChange)} ${mainJetChange > 0 ? 'larger' : 'smaller'}`;
   return clipChange === 0 ? jetAdvice : `${jetAdvice}, clip to ${recommendedClip}`;
+}
+
+/** True while the recommendation is fitted and its recent run is unrated. After that, the next heat is a new run. */
+export function isAwaitingRating({ run, mainJetChange, clipChange }: FittedComparison, nowMs: number): boolean {
+  const isRated = RATING_FIELDS.some(({ name }) => run[name] !== null);
+  return mainJetChange === 0 && clipChange === 0 && !isRated && nowMs - Date.parse(run.createdAt) < RATING_WINDOW_MS;
 }

@@ -1,4 +1,4 @@
-import type { Engine, FixedParts, Homologation } from './engine';
+import { type Engine, type FixedParts, formatEngineName, type Homologation } from './engine';
 import type { Fuel } from './fuel';
 import type { JettingParameters } from './jetting';
 import type { EngineProfile, ProfileDraft } from './profile';
@@ -30,4 +30,8 @@ export function createJettingParameters(
     midAdjPct: profile.midAdjPct,
     availableJetSizes: profile.availableJetSizes,
   };
+}
+
+export function describeKart({ engine, fuel }: Kart): string {
+  return `${formatEngineName(engine)} · ${fuel.label}`;
 }

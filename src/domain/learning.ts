@@ -4,7 +4,7 @@ import type { Kart } from './kart';
 import { calculateMedian } from './median';
 import { type Baseline, hasSameMeteringParts } from './profile';
 import { calculateChangePct, roundToStep } from './rounding';
-import { type FittedRun, isFittedRunOf, type Run } from './run';
+import { type FittedRun, getRunSetting, isFittedRunOf, type Run } from './run';
 
 const MIN_GOOD_RUN_COUNT = 3;
 const MAX_GOOD_RUN_COUNT = 10;
@@ -42,8 +42,7 @@ export function convertFittedJet(run: FittedRun, { kart, air }: Calculation): nu
 export function createBaselineFromRun(run: Run, kart: Kart): Baseline | null {
   if (!isComparableRun(run, kart) || run.ratingMid === 'lean' || run.ratingHigh === 'lean') return null;
   return {
-    mainJet: run.fittedMainJet,
-    clip: run.fittedClip ?? run.result.clip,
+    ...getRunSetting(run),
     densityKgM3: run.result.densityKgM3,
     fuelJetFactor: run.setup.fuelJetFactor,
   };

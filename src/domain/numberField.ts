@@ -60,3 +60,9 @@ export function parseField(text: string, field: NumberField): FieldResult {
 export function parseOptionalField(text: string, field: NumberField): FieldResult<number | null> {
   return text.trim() === '' ? { value: null } : parseField(text, field);
 }
+
+/** Returns the value of a field that has already been validated. */
+export function unwrapFieldResult<Value>(result: FieldResult<Value>): Value {
+  if (result.error !== undefined) throw new Error(`Expected a valid field, but got the error "${result.error}"`);
+  return result.value;
+}

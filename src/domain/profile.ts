@@ -1,4 +1,4 @@
-import { CARBURETTORS, type Engine, type FixedParts, formatEngineName, type Homologation } from './engine';
+import { type Engine, type FixedParts, formatEngineName, type Homologation } from './engine';
 import { REFERENCE_FUEL } from './fuel';
 import type { SyncedRecord } from './syncedRecord';
 import type { TrackType } from './track';
@@ -88,14 +88,22 @@ export function setBaseline<Draft extends ProfileDraft>(draft: Draft, baseline: 
   return { ...draft, baseline, highAdjPct: 0, midAdjPct: 0 };
 }
 
-export function changeEngine(draft: ProfileDraft, engine: Engine): ProfileDraft {
+/** Clears what belongs to the previous engine. Returning to the engine of `savedProfile` restores its values. */
+export function changeEngine(draft: ProfileDraft, engine: Engine, savedProfile: ProfileDraft | null): ProfileDraft {
   if (engine.id === draft.engineId) return draft;
+  const source = savedProfile?.engineId === engine.id ? savedProfile : createProfileDraft(engine, draft.name);
+  const { engineId, homologationId, confirmedParts, baseline, highAdjPct, midAdjPct, floatType, availableJetSizes } =
+    source;
   return {
-    ...setBaseline(draft, null),
-    engineId: engine.id,
-    homologationId: engine.homologations[0].id,
-    confirmedParts: null,
-    floatType: CARBURETTORS[engine.carb].floatTypes.includes(draft.floatType) ? draft.floatType : '',
+    ...draft,
+    engineId,
+    homologationId,
+    confirmedParts,
+    baseline,
+    highAdjPct,
+    midAdjPct,
+    floatType,
+    availableJetSizes,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Calculation, Result } from './calculation';
 import { pickTimedReading, type TimedReading } from './conditions';
 import { formatEngineName } from './engine';
+import type { JetSetting } from './jetting';
 import { createRecordFields, type SyncedRecord } from './syncedRecord';
 
 export const RATINGS = ['lean', 'right', 'rich'] as const;
@@ -90,4 +91,9 @@ export function createRun(calculation: Calculation, id: string, nowMs: number): 
 /** True when `run` has a fitted jet and belongs to `profile` with its current engine. */
 export function isFittedRunOf(run: Run, profile: { id: string; engineId: string }): run is FittedRun {
   return run.fittedMainJet !== null && run.profileId === profile.id && run.setup.engineId === profile.engineId;
+}
+
+/** The fitted setting of `run`, or the calculated one where none is recorded. */
+export function getRunSetting(run: Run): JetSetting {
+  return { mainJet: run.fittedMainJet ?? run.result.mainJet, clip: run.fittedClip ?? run.result.clip };
 }

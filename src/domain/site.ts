@@ -1,3 +1,4 @@
+import type { AirReading } from './air';
 import { type Conditions, getReadingPosition } from './conditions';
 import { calculateDistanceKm, type DevicePosition, type Position, roundPosition } from './position';
 import { HOUR_MS } from './time';
@@ -32,6 +33,22 @@ export function isSameSite(conditions: Conditions, site: WeatherQuery): boolean 
   return (
     isReadingNear(conditions, site) && isSameAltitude(conditions.altitudeM, site.altitudeM ?? conditions.altitudeM)
   );
+}
+
+/** True when `conditions` have a station pressure that was not measured at `track` and `altitudeM`. */
+export function isStationPressureDisplaced(conditions: Conditions, track: Track | null, altitudeM: number): boolean {
+  const hasSameSite =
+    (track === null || isReadingNear(conditions, track)) && isSameAltitude(conditions.altitudeM, altitudeM);
+  return conditions.pressureKind === 'station' && !hasSameSite;
+}
+
+/** The values that Conditions starts from. A newly chosen `track` brings its altitude and drops a displaced pressure. */
+export function getEditableReading(conditions: Conditions | null, track: Track | null): Partial<AirReading> {
+  if (!conditions) return track ? { altitudeM: track.altitudeM } : {};
+  const { tempC, rhPct, pressureHpa, pressureKind } = conditions;
+  const altitudeM = track && track.id !== conditions.trackId ? track.altitudeM : conditions.altitudeM;
+  const reading = { tempC, rhPct, pressureKind, altitudeM };
+  return isStationPressureDisplaced(conditions, track, altitudeM) ? reading : { ...reading, pressureHpa };
 }
 
 export function getReadingSite(conditions: Conditions): Site | null {

@@ -1,15 +1,25 @@
 import type { Result } from './calculation';
 import { pickTimedReading, type TimedReading } from './conditions';
 import { formatSignedPct, joinDetails } from './numberFormat';
-import type { CalculationRecord } from './run';
+import { type CalculationRecord, getRunSetting, type Run } from './run';
 import type { IsoTime } from './time';
 
 export const SHARED_JETTING_CAUTION =
   'This jet is for the sender’s engine in that air. Yours may need a larger one, so start rich and work down.';
 
-export type SharedResult = Omit<Result, 'unroundedMainJet'>;
+export const SNAPSHOT_NOT_FOUND_TEXT = {
+  title: 'Jetting not found',
+  message: 'Check that you have the whole link, or ask the sender to share it again.',
+};
 
-interface Adjustments {
+export const DAMAGED_LINK_TEXT = {
+  title: 'This link is damaged',
+  message: 'Part of it is missing or has changed. Ask the sender to share it again.',
+};
+
+type SharedResult = Omit<Result, 'unroundedMainJet'>;
+
+export interface Adjustments {
   highAdjPct?: number;
   midAdjPct?: number;
 }
@@ -62,6 +72,12 @@ export function createSnapshotContent(
   createdAt: IsoTime,
 ): SnapshotContent {
   return pickSnapshotContent({ ...setup, conditions, result, createdAt });
+}
+
+/** A run is shared with the jet and clip that the logbook shows for it: the fitted ones, when they are recorded. */
+export function createRunSnapshot(run: Run): SnapshotContent {
+  const result = { ...run.result, ...getRunSetting(run) };
+  return createSnapshotContent({ ...run, result }, run.createdAt);
 }
 
 /** Returns "Adjusted: high +2 % · mid −5 %", or null when both adjustments are 0. */

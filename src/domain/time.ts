@@ -56,3 +56,7 @@ export function formatTimePhrase(time: IsoTime, nowMs: number): string {
   if (differenceInCalendarDays(nowMs, time) === 0) return `at ${formatClockTime(time)}`;
   return `on ${format(time, isSameYear(time, nowMs) ? 'd MMM' : 'd MMM yyyy')}`;
 }
+
+export function formatDateAndTime(time: IsoTime): string {
+  return format(time, 'd MMM yyyy, HH:mm');
+}

@@ -60,3 +60,7 @@ export function detectTrack(tracks: readonly ListedTrack[], position: DevicePosi
   const nearbyTracks = tracks.filter((track) => calculateDistanceKm(position, track) <= TRACK_RADIUS_KM);
   return sortTracksByDistance(nearbyTracks, position)[0] ?? null;
 }
+
+export function formatTrackLocation(track: ListedTrack): string {
+  return `${track.town}, ${track.countryName}`;
+}

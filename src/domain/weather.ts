@@ -1,7 +1,8 @@
 import type { AirReading } from './air';
 import type { Conditions } from './conditions';
-import type { Position } from './position';
+import { formatDistance, type Position } from './position';
 import type { IsoTime } from './time';
+import type { AltitudeUnit } from './units';
 
 export interface ForecastHour {
   time: IsoTime;
@@ -41,11 +42,24 @@ export interface TrackDecision {
 /** The weather and the site, shared by all profiles. */
 export interface WeatherState {
   conditions: Conditions | null;
-  /** Null for a manual reading. */
+  /** Null for a manual reading, and for one that was fetched at another site. */
   origin: WeatherOrigin | null;
   /** The forecast for the site of `conditions`, in ascending order of time. */
   hourly: ForecastHour[];
   /** Differs from `conditions.trackId` until there is a reading for the chosen track. */
   chosenTrack: TrackDecision | null;
   declinedTracks: TrackDecision[];
+}
+
+/** Formats where `conditions` come from: "Station LIPO · 14 km", the provider's name, or "Entered by hand". */
+export function describeWeatherOrigin(
+  conditions: Conditions,
+  origin: WeatherOrigin | null,
+  altUnit: AltitudeUnit,
+): string {
+  if (conditions.source === 'manual') return 'Entered by hand';
+  if (!origin) return 'Fetched elsewhere';
+  return origin.station
+    ? `Station ${origin.station.id} · ${formatDistance(origin.station.distanceKm, altUnit)}`
+    : origin.source;
 }

@@ -100,7 +100,7 @@ export function applyEntry(
       lon: position?.lon ?? null,
       trackId: track?.id ?? null,
     },
-    origin: isManual ? null : state.origin,
+    origin: isManual || (track && !isReadingNear(previous, track)) ? null : state.origin,
     hourly: hasSameSite ? state.hourly : [],
   };
 }

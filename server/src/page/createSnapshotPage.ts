@@ -1,4 +1,5 @@
 import { formatSnapshotAppUrl, type SnapshotLocator } from '../../../src/contracts/appLinks';
+import { PRESSURE_KIND_LABELS } from '../../../src/domain/air';
 import { formatReading } from '../../../src/domain/conditions';
 import { listFixedParts } from '../../../src/domain/engine';
 import { describeFullThrottleRisk } from '../../../src/domain/icing';
@@ -42,11 +43,10 @@ function renderJettingCard(snapshot: SnapshotContent): Html {
 }
 
 function renderConditionsCard({ conditions, result }: SnapshotContent): Html {
-  const pressureLabel = conditions.pressureKind === 'sea' ? 'Sea-level pressure' : 'Station pressure';
   const figures = [
     renderQuantity('Temperature', conditions.tempC, 'C', 'F'),
     renderFigure('Humidity', joinUnit(formatFixed(conditions.rhPct, 0), '%')),
-    renderQuantity(pressureLabel, conditions.pressureHpa, 'hPa', 'inHg'),
+    renderQuantity(PRESSURE_KIND_LABELS[conditions.pressureKind], conditions.pressureHpa, 'hPa', 'inHg'),
     renderQuantity('Altitude', conditions.altitudeM, 'm', 'ft'),
     renderFigure('Air density', formatDensity(result.densityKgM3)),
     renderQuantity('Density altitude', result.densityAltM, 'm', 'ft'),

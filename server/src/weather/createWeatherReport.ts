@@ -37,7 +37,7 @@ function createStationReport(
     pressureKind: 'sea',
     altitudeM,
     fetchedAt: toIsoTime(observation.observedAtMs),
-    source: 'NOAA Aviation Weather Center',
+    source: 'NOAA',
     station: { id: observation.stationId, distanceKm: roundToDecimals(distanceKm, 1) },
     hourly: listForecastHours(forecast, altitudeM, nowMs),
   };

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { RATING_FIELDS, RATINGS, type Run } from '../../domain/run';
+import { RATING_STYLES } from '../../ui/jetting/ratingStyles';
+import { ListCard } from '../../ui/ListCard';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { SegmentedRow } from '../../ui/SegmentedRow';
+
+const RATING_OPTIONS = RATINGS.map((value) => ({
+  value,
+  label: RATING_STYLES[value].label,
+  selectedColor: RATING_STYLES[value].tone,
+}));
+
+/** Tapping the selected rating again clears it. */
+export function RatingsCard({ run, onChange }: { run: Run; onChange: (changes: Partial<Run>) => void }): ReactNode {
+  return (
+    <>
+      <SectionLabel>How it ran</SectionLabel>
+      <ListCard>
+        {RATING_FIELDS.map(({ name, label }) => (
+          <SegmentedRow
+            key={name}
+            title={label}
+            options={RATING_OPTIONS}
+            value={run[name]}
+            onChange={(rating) => onChange({ [name]: rating === run[name] ? null : rating })}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

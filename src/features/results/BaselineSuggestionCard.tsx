@@ -1,0 +1,48 @@
+import { memo, type ReactNode } from 'react';
+
+import { useContainer } from '../../container/ContainerContext';
+import type { Calculation } from '../../domain/calculation';
+import { suggestBaseline } from '../../domain/learning';
+import { type Baseline, setBaseline } from '../../domain/profile';
+import type { FittedRun } from '../../domain/run';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/Toast';
+
+interface BaselineSuggestionCardProps {
+  calculation: Calculation;
+  runs: readonly FittedRun[];
+}
+
+export const BaselineSuggestionCard = memo(function BaselineSuggestionCard({
+  calculation,
+  runs,
+}: BaselineSuggestionCardProps): ReactNode {
+  const { services, stores } = useContainer();
+  const suggestion = suggestBaseline(runs, calculation);
+  if (!suggestion) return null;
+
+  function acceptBaseline(baseline: Baseline): void {
+    const { profile } = calculation.kart;
+    void stores.profiles.updateRecord(profile.id, setBaseline(profile, baseline));
+    services.haptics.playLightImpact();
+    showToast(`${baseline.mainJet} is now your baseline`);
+  }
+
+  const { baseline, runCount } = suggestion;
+  return (
+    <Card title={`Your last ${runCount} good runs point to ${baseline.mainJet}`} gap={8}>
+      <Text variant="secondary" color="textMuted">
+        That is the middle of the jets you rated right at high, converted to this air and fuel, where the formula says{' '}
+        {calculation.jetting.calculatedMainJet}.
+      </Text>
+      <Button
+        label={`Use ${baseline.mainJet} as my baseline`}
+        icon="baseline"
+        variant="secondary"
+        onPress={() => acceptBaseline(baseline)}
+      />
+    </Card>
+  );
+});
