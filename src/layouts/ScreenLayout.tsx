@@ -32,8 +32,8 @@ export function ScreenLayout({
   const contentBottomInset = footer || isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}>
-      <View style={[CONTENT_STYLE, { paddingTop: 4, paddingBottom: 8 }]}>{header}</View>
+    <View style={{ flex: 1, paddingTop: Math.max(insets.top, SPACING.gap), backgroundColor: colors.background }}>
+      <View style={[CONTENT_STYLE, { paddingBottom: 8 }]}>{header}</View>
       {hasOwnScrolling ? (
         <View style={[CONTENT_STYLE, { flex: 1 }]}>{children}</View>
       ) : (

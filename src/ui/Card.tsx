@@ -20,7 +20,7 @@ export function Card({ children, title, detail, gap = SPACING.gap }: CardProps):
       style={{
         gap,
         padding: SPACING.card,
-        paddingVertical: 14,
+        paddingVertical: 12,
         borderRadius: RADIUS.card,
         backgroundColor: colors.surface,
       }}

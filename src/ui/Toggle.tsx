@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { type ReactNode, use } from 'react';
+import { View } from 'react-native';
 
-import { THEME_COLORS, useColors } from './theme';
+import { HapticContext } from './HapticContext';
+import { Icon } from './Icon';
+import { useColors } from './theme';
+import { Touchable } from './Touchable';
 
 interface ToggleProps {
   accessibilityLabel: string;
@@ -9,15 +12,33 @@ interface ToggleProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** A switch for gloved hands: the system's is 31 pt high. */
 export function Toggle({ accessibilityLabel, isOn, onChange }: ToggleProps): ReactNode {
   const colors = useColors();
+  const playHaptic = use(HapticContext);
   return (
-    <Switch
-      aria-label={accessibilityLabel}
-      value={isOn}
-      onValueChange={onChange}
-      trackColor={{ true: THEME_COLORS.light.success, false: colors.border }}
-      style={{ alignSelf: 'center' }}
-    />
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => {
+        playHaptic();
+        onChange(!isOn);
+      }}
+    >
+      <View
+        style={{
+          width: 60,
+          padding: 3,
+          borderRadius: 18,
+          alignItems: isOn ? 'flex-end' : 'flex-start',
+          backgroundColor: isOn ? colors.text : colors.border,
+        }}
+      >
+        <View style={{ padding: 6, borderRadius: 15, backgroundColor: colors.surface }}>
+          <Icon name={isOn ? 'check' : 'close'} size={18} color={isOn ? 'text' : 'textMuted'} />
+        </View>
+      </View>
+    </Touchable>
   );
 }

@@ -18,7 +18,7 @@ export function Touchable({ accessibilityLabel, style, ...pressableProps }: Touc
         { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
         style,
         pressed && { opacity: 0.6 },
-        pressableProps.disabled && { opacity: 0.4 },
+        pressableProps.disabled && !pressableProps['aria-busy'] && { opacity: 0.4 },
       ]}
       {...pressableProps}
     />

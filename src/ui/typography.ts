@@ -12,7 +12,8 @@ export const FONTS = {
 
 export const TEXT_VARIANTS = {
   hero: { fontFamily: FONTS.condensedBold, fontSize: 52, lineHeight: 54 },
-  fieldValue: { fontFamily: FONTS.condensedSemiBold, fontSize: 38, fontVariant: ['tabular-nums'] },
+  fieldValue: { fontFamily: FONTS.condensedSemiBold, fontSize: 38 },
+  smallFieldValue: { fontFamily: FONTS.condensedSemiBold, fontSize: 29 },
   title: { fontFamily: FONTS.condensedBold, fontSize: 34 },
   statistic: { fontFamily: FONTS.condensedSemiBold, fontSize: 26, fontVariant: ['tabular-nums'] },
   subtitle: { fontFamily: FONTS.condensedSemiBold, fontSize: 26 },
@@ -34,7 +35,7 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** The Dynamic Type limit inside controls whose width is fixed. */
 export const COMPACT_FONT_SCALE = 1.3;
-const MAX_SCALED_FONT_SIZE = 42;
+const MAX_SCALED_FONT_SIZE = 34;
 
 /** Dynamic Type doubles small text. Text that is already large grows less, as in the system's own styles. */
 export function getMaxFontScale(fontSize: number): number {

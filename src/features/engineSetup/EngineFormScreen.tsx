@@ -52,11 +52,7 @@ export function EngineFormScreen(): ReactNode {
             <RecordsSection />
           </>
         ) : (
-          <EmptyState
-            icon="kart"
-            title="Pick your ROK engine"
-            message="The carburettor and its fixed parts follow from it."
-          />
+          <EmptyState icon="kart" title="Pick your ROK engine" message="The carburettor follows from it." />
         )}
         {savedProfile && (
           <Button

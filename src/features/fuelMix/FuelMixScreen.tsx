@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useContainer } from '../../container/ContainerContext';
@@ -57,22 +58,22 @@ export function FuelMixScreen(): ReactNode {
 
   function renderKnownQuantity(
     quantity: MixQuantity,
-    tileProps: Pick<NumberTileProps, 'label' | 'prefix' | 'unit'>,
+    tileProps: Omit<NumberTileProps, 'text' | 'onChangeText'>,
   ): ReactNode {
     if (quantity === unknown) return null;
     const error = input[quantity] === '' ? undefined : errors[quantity];
     return (
-      <Row>
-        <NumberTile
-          {...tileProps}
-          text={input[quantity]}
-          hasError={error !== undefined}
-          onChangeText={(text) => fuelMix.updateState({ [quantity]: text })}
-        >
-          <FieldError message={error} />
-          {unitPickers[quantity]}
-        </NumberTile>
-      </Row>
+      <>
+        <Row>
+          <NumberTile
+            {...tileProps}
+            text={input[quantity]}
+            hasError={error !== undefined}
+            onChangeText={(text) => fuelMix.updateState({ [quantity]: text })}
+          />
+        </Row>
+        <FieldError message={error} />
+      </>
     );
   }
 
@@ -88,12 +89,13 @@ export function FuelMixScreen(): ReactNode {
       {unknown === 'ratio' && errors.ratio !== undefined && (
         <Banner tone="danger" icon="warning" title={errors.ratio} />
       )}
-      {renderKnownQuantity('fuel', { label: 'Fuel', unit: UNITS[input.fuelUnit].symbol })}
-      {renderKnownQuantity('oil', { label: 'Oil', unit: UNITS[input.oilUnit].symbol })}
-      {renderKnownQuantity(
-        'ratio',
-        input.ratioNotation === 'ratio' ? { label: 'Ratio', prefix: '1:' } : { label: 'Ratio', unit: '% oil' },
-      )}
+      {renderKnownQuantity('fuel', { label: 'Fuel', unit: UNITS[input.fuelUnit].symbol, children: unitPickers.fuel })}
+      {renderKnownQuantity('oil', { label: 'Oil', unit: UNITS[input.oilUnit].symbol, children: unitPickers.oil })}
+      {renderKnownQuantity('ratio', {
+        label: 'Ratio',
+        accessory: <View style={{ width: 120 }}>{unitPickers.ratio}</View>,
+        ...(input.ratioNotation === 'ratio' ? { prefix: '1:' } : { unit: '% oil' }),
+      })}
       {unknown !== 'ratio' && (
         <Card gap={8}>
           <Text variant="caption" color="textMuted">

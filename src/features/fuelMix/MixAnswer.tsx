@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { FuelMix, FuelMixInput } from '../../domain/fuelMix';
+import { type FuelMix, type FuelMixInput, MIX_QUANTITIES } from '../../domain/fuelMix';
 import { formatTrimmed, joinUnit } from '../../domain/numberFormat';
 import { formatMagnitude, formatQuantity, UNITS, type VolumeUnit } from '../../domain/units';
 import { Divider } from '../../ui/Divider';
@@ -14,9 +14,9 @@ const MAX_ANSWER_SIZE = 116;
 const ANSWER_SIZE_BUDGET = 440;
 
 const TEXTS_BY_UNKNOWN = {
-  oil: { label: 'Oil to add', prompt: 'Enter the fuel and the ratio' },
-  fuel: { label: 'Fuel to add', prompt: 'Enter the oil and the ratio' },
-  ratio: { label: 'Your mix', prompt: 'Enter the fuel and the oil' },
+  oil: { label: 'Oil to add', inputNames: 'the fuel and the ratio' },
+  fuel: { label: 'Fuel to add', inputNames: 'the oil and the ratio' },
+  ratio: { label: 'Your mix', inputNames: 'the fuel and the oil' },
 };
 
 const COMPARISON_UNITS: Record<VolumeUnit, VolumeUnit> = {
@@ -43,8 +43,10 @@ function describeMix(input: FuelMixInput, mix: FuelMix): { value: string; unit: 
 }
 
 export function MixAnswer({ input, mix }: { input: FuelMixInput; mix: FuelMix | null }): ReactNode {
-  const { label, prompt } = TEXTS_BY_UNKNOWN[input.unknown];
-  const { value, unit, details } = mix ? describeMix(input, mix) : { value: '?', unit: '', details: [prompt] };
+  const { label, inputNames } = TEXTS_BY_UNKNOWN[input.unknown];
+  const isIncomplete = MIX_QUANTITIES.some((quantity) => quantity !== input.unknown && input[quantity] === '');
+  const prompt = `${isIncomplete ? 'Enter' : 'Check'} ${inputNames}`;
+  const { value, unit, details } = mix ? describeMix(input, mix) : { value: '––', unit: '', details: [prompt] };
   return (
     <Plate>
       <Column

@@ -19,7 +19,7 @@ const SYNC_LABELS: Partial<Record<SyncStatus, { icon: IconName; label: string }>
 const SYNC_PROBLEMS: Partial<Record<SyncStatus, { title: string; message: string }>> = {
   noAccount: {
     title: 'Not signed in to iCloud',
-    message: 'Your runs stay on this device. Sign in under Settings to sync them.',
+    message: 'Your runs stay on this device. Sign in with the Settings app to sync them.',
   },
   full: { title: 'iCloud is full', message: 'Your runs stay on this device. Free up iCloud storage to sync them.' },
   needsUpdate: {

@@ -34,8 +34,8 @@ export const BaselineSuggestionCard = memo(function BaselineSuggestionCard({
   return (
     <Card title={`Your last ${runCount} good runs point to ${baseline.mainJet}`} gap={8}>
       <Text variant="secondary" color="textMuted">
-        That is the middle of the jets you rated right at high, converted to this air and fuel, where the formula says{' '}
-        {calculation.jetting.calculatedMainJet}.
+        That is the middle of the jets you rated right at high, converted to today’s air and fuel, while Pitjet now
+        calculates {calculation.jetting.calculatedMainJet}.
       </Text>
       <Button
         label={`Use ${baseline.mainJet} as my baseline`}

@@ -24,6 +24,7 @@ interface JettingCardProps {
 export function JettingCard({ calculation, leanWarning, nowMs }: JettingCardProps): ReactNode {
   const navigation = useNavigation();
   const { profile } = calculation.kart;
+  const thinAirText = describeThinAir(calculation);
 
   return (
     <JettingPlate mainJet={calculation.result.mainJet} clip={calculation.result.clip}>
@@ -32,12 +33,12 @@ export function JettingCard({ calculation, leanWarning, nowMs }: JettingCardProp
           isProminent
           tone="danger"
           icon="warning"
-          title="This jet may run lean"
+          title="This jet may run lean. Go larger"
           message={`Your ${leanWarning.run.fittedMainJet} ran lean ${formatTimePhrase(leanWarning.run.createdAt, nowMs)}, which is a ${leanWarning.convertedMainJet} in this air.`}
           onPress={() => navigation.navigate('RunDetail', { runId: leanWarning.run.id })}
         />
       )}
-      <PlateNote icon="warning" text={describeThinAir(calculation)} />
+      {thinAirText !== null && <Banner isProminent tone="neutral" icon="warning" title={thinAirText} />}
       <PlateNote icon="jet" text={describeOwnedJet(calculation)} />
       <PlateNote icon="info" text={describeClipLimit(calculation)} />
       <PlateNote icon="kart" text={describeAdjustments(profile)} />

@@ -36,7 +36,7 @@ export function ResultsScreen(): ReactNode {
       <EmptyState
         icon="kart"
         title="No engine yet"
-        message="Pick your ROK engine to get its main jet and clip."
+        message="Pick your ROK engine to get its jetting."
         action={{ label: 'Set up an engine', onPress: () => navigation.navigate('EngineSetup') }}
       />
     </ScreenLayout>

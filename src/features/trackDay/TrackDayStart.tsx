@@ -11,7 +11,6 @@ import { ScreenLayout } from '../../layouts/ScreenLayout';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Divider } from '../../ui/Divider';
 import { JetBadge } from '../../ui/jetting/JetBadge';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
@@ -47,7 +46,6 @@ export function TrackDayStart({ nowMs }: { nowMs: number }): ReactNode {
         <Text variant="title" role="heading">
           {'For 12 hours, your jet\nis one glance away.'}
         </Text>
-        <Divider />
         {calculation && (
           <ListRow
             leading={<JetBadge mainJet={calculation.result.mainJet} />}

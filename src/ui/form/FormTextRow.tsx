@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useController, useFormContext } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
 
 import { Row } from '../Flex';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { FieldError } from './FieldError';
 import { TextField, type TextFieldProps } from './TextField';
@@ -19,8 +20,14 @@ export function FormTextRow({ name, label, unit, ...fieldProps }: FormTextRowPro
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController<Record<string, string>>({ name });
+  const { setFocus } = useFormContext();
   return (
-    <View style={{ paddingTop: 4, paddingBottom: fieldState.invalid ? 12 : 4 }}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => setFocus(name)}
+      style={{ paddingTop: 4, paddingBottom: fieldState.invalid ? 12 : 4 }}
+    >
       <Row gap={6}>
         <Text>{label}</Text>
         <TextField
@@ -33,8 +40,11 @@ export function FormTextRow({ name, label, unit, ...fieldProps }: FormTextRowPro
           {...fieldProps}
         />
         {unit !== undefined && value !== '' && <Text color="textMuted">{unit}</Text>}
+        <View style={{ marginLeft: 8, marginRight: 2 }}>
+          <Icon name="edit" size={16} color="textMuted" />
+        </View>
       </Row>
       <FieldError message={fieldState.error?.message} />
-    </View>
+    </Pressable>
   );
 }

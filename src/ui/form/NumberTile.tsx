@@ -1,13 +1,16 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, type TextInput, View } from 'react-native';
 
-import { toggleSign } from '../../domain/numberParser';
+import { MINUS_SIGN } from '../../domain/numberFormat';
 import { Row } from '../Flex';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { RADIUS, useColors } from '../theme';
-import { Touchable } from '../Touchable';
 import { TextField } from './TextField';
+
+const PLACEHOLDER = '––';
+/** Longer text gets the smaller font, so that it fits half the width of the narrowest phone. */
+const MAX_LARGE_TEXT_LENGTH = 5;
 
 export interface NumberTileProps {
   label: string;
@@ -19,35 +22,24 @@ export interface NumberTileProps {
   unit?: string;
   size?: 'regular' | 'small';
   isInteger?: boolean;
-  /** Adds a ± button, because the iOS number pads have no minus key. */
-  isSigned?: boolean;
   hasError?: boolean;
+  /** Shown beside the number. */
+  accessory?: ReactNode;
   /** Shown below the number. */
   children?: ReactNode;
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
 /** The app's numeric input. It fills its row, and a tap anywhere on it focuses the field. */
-export function NumberTile({
-  label,
-  text,
-  onChangeText,
-  onBlur,
-  icon,
-  prefix,
-  unit,
-  size = 'regular',
-  isInteger,
-  isSigned,
-  hasError,
-  children,
-  ref,
-}: NumberTileProps): ReactNode {
+export function NumberTile(props: NumberTileProps): ReactNode {
+  const { label, text, onChangeText, onBlur, icon, prefix, unit, size = 'regular', ref } = props;
+  const { isInteger, hasError, accessory, children } = props;
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
+  const variant = size === 'small' || text.length > MAX_LARGE_TEXT_LENGTH ? 'smallFieldValue' : 'fieldValue';
   const validBorderColor = isFocused ? colors.text : colors.surface;
   return (
     <Pressable
@@ -66,48 +58,46 @@ export function NumberTile({
           {label}
         </Text>
       </Row>
-      <Row gap={2}>
+      <Row gap={0}>
         {prefix !== undefined && (
-          <Text variant="fieldValue" color="textMuted">
+          <Text variant={variant} color="textMuted">
             {prefix}
           </Text>
         )}
-        <TextField
-          ref={inputRef}
-          accessibilityLabel={label}
-          accessibilityHint={unit}
-          variant={size === 'small' ? 'statistic' : 'fieldValue'}
-          keyboardType={isInteger ? 'number-pad' : 'decimal-pad'}
-          placeholder="…"
-          selectTextOnFocus={text !== toggleSign('')}
-          value={text}
-          onChangeText={onChangeText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur?.();
-          }}
-        />
-        {unit ? (
-          <Text color="textMuted" isCompact>
-            {unit}
-          </Text>
-        ) : null}
-        {isSigned && (
-          <Touchable
-            accessibilityLabel={`Change the sign of the ${label.toLowerCase()}`}
-            onPress={() => onChangeText(toggleSign(text))}
-            style={styles.signTarget}
-          >
-            <View style={[styles.signKey, { backgroundColor: colors.surfaceMuted }]}>
-              <Text variant="button" isCompact>
-                ±
+        <Row shouldFill>
+          <View aria-hidden style={styles.unitOverlay}>
+            {/* An invisible copy of the text puts the unit right after it, while the input keeps its full width. */}
+            <View style={styles.invisible}>
+              <Text variant={variant} numberOfLines={1}>
+                {text || PLACEHOLDER}
               </Text>
             </View>
-          </Touchable>
-        )}
+            <View style={styles.unit}>
+              <Text color="textMuted" isCompact>
+                {unit}
+              </Text>
+            </View>
+          </View>
+          <TextField
+            ref={inputRef}
+            accessibilityLabel={label}
+            accessibilityHint={unit}
+            variant={variant}
+            keyboardType={isInteger ? 'number-pad' : 'decimal-pad'}
+            placeholder={PLACEHOLDER}
+            selectTextOnFocus={text !== MINUS_SIGN}
+            value={text}
+            onChangeText={onChangeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              onBlur?.();
+            }}
+          />
+        </Row>
+        {accessory}
       </Row>
-      {children !== undefined && <View style={styles.footer}>{children}</View>}
+      {children ? <View style={styles.footer}>{children}</View> : null}
     </Pressable>
   );
 }
@@ -115,8 +105,9 @@ export function NumberTile({
 const styles = StyleSheet.create({
   tile: { flex: 1, paddingTop: 10, paddingBottom: 6, borderWidth: 2, borderRadius: RADIUS.card },
   regular: { paddingHorizontal: 14 },
-  small: { paddingLeft: 12, paddingRight: 4 },
-  signTarget: { alignItems: 'center', marginRight: -8 },
-  signKey: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.chip },
+  small: { paddingLeft: 12 },
+  unitOverlay: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  invisible: { flexShrink: 1, opacity: 0 },
+  unit: { paddingBottom: 4 },
   footer: { gap: 8, paddingTop: 4, paddingBottom: 8 },
 });

@@ -6,7 +6,7 @@ import { getMaxFontScale, TEXT_VARIANTS } from '../typography';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   accessibilityLabel: string;
-  variant?: 'body' | 'statistic' | 'fieldValue';
+  variant?: 'body' | 'smallFieldValue' | 'fieldValue';
   align?: 'right';
   ref?: Ref<TextInput>;
 }

@@ -13,7 +13,7 @@ const MAX_MAIN_JET_SIZE = 132;
 
 /** The main jet and clip on the yellow plate, above `children`. */
 export function JettingPlate({ mainJet, clip, children }: JetSetting & { children?: ReactNode }): ReactNode {
-  const mainJetSize = Math.min(MAX_MAIN_JET_SIZE, useWindowDimensions().width * 0.32);
+  const mainJetSize = Math.min(MAX_MAIN_JET_SIZE, useWindowDimensions().width * 0.31);
   return (
     <Plate>
       <Row align="stretch" justify="space-between" gap={0}>
@@ -27,7 +27,7 @@ export function JettingPlate({ mainJet, clip, children }: JetSetting & { childre
             </Numeral>
           </ChangePulse>
         </Column>
-        <Row align="flex-start" gap={14}>
+        <Row align="flex-start" gap={10}>
           <Column align="flex-end" gap={8} accessibilityLabel={`Clip ${clip} from the top`}>
             <Text variant="label" isCompact>
               Clip
@@ -39,7 +39,7 @@ export function JettingPlate({ mainJet, clip, children }: JetSetting & { childre
               from top
             </Text>
           </Column>
-          <NeedleDiagram clip={clip} height={140} />
+          <NeedleDiagram clip={clip} height={134} />
         </Row>
       </Row>
       {children}
