@@ -9,10 +9,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// The test renderer has no layout for FlashList to measure. FlatList takes the same props.
+// The test renderer has no layout for the sheet or FlashList to measure. The Playwright tests use the real ones.
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 
 configureGlobal({ seed: 27, numRuns: 200 });
+
+// @react-navigation/stack reads this deprecated export when it loads, which warns once.
+jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+void jest.requireActual('react-native').InteractionManager;
 
 // A console warning fails the test that caused it.
 const consoleMessages = [];

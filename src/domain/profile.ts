@@ -88,22 +88,29 @@ export function setBaseline<Draft extends ProfileDraft>(draft: Draft, baseline: 
   return { ...draft, baseline, highAdjPct: 0, midAdjPct: 0 };
 }
 
+/** The fields that are valid only together: a baseline is for one engine with one set of parts. */
+function pickEngineFields(draft: ProfileDraft): Partial<ProfileDraft> {
+  const { engineId, homologationId, confirmedParts, baseline, highAdjPct, midAdjPct } = draft;
+  return { engineId, homologationId, confirmedParts, baseline, highAdjPct, midAdjPct };
+}
+
+/** Only the edited fields, so that saving a form keeps the changes that synced while it was open. */
+export function listProfileChanges(before: ProfileDraft, after: ProfileDraft): Partial<ProfileDraft> {
+  const changes = Object.entries(after).filter(([name, value]) => value !== before[name as keyof ProfileDraft]);
+  const engineFields = pickEngineFields(after);
+  const hasEngineChange = changes.some(([name]) => name in engineFields);
+  return { ...Object.fromEntries(changes), ...(hasEngineChange && engineFields) };
+}
+
 /** Clears what belongs to the previous engine. Returning to the engine of `savedProfile` restores its values. */
 export function changeEngine(draft: ProfileDraft, engine: Engine, savedProfile: ProfileDraft | null): ProfileDraft {
   if (engine.id === draft.engineId) return draft;
   const source = savedProfile?.engineId === engine.id ? savedProfile : createProfileDraft(engine, draft.name);
-  const { engineId, homologationId, confirmedParts, baseline, highAdjPct, midAdjPct, floatType, availableJetSizes } =
-    source;
   return {
     ...draft,
-    engineId,
-    homologationId,
-    confirmedParts,
-    baseline,
-    highAdjPct,
-    midAdjPct,
-    floatType,
-    availableJetSizes,
+    ...pickEngineFields(source),
+    floatType: source.floatType,
+    availableJetSizes: source.availableJetSizes,
   };
 }
 

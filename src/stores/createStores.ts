@@ -85,4 +85,6 @@ export async function loadLaunchState(stores: Stores): Promise<void> {
     profiles.loadRecords(),
     ...[settings, weather, fuelMix, trackDay, syncCursor].map((store) => store.loadState()),
   ]);
+  // Unreadable settings must not send a user with karts back to onboarding.
+  if (profiles.getState().records.length > 0) settings.updateState({ isOnboarded: true });
 }

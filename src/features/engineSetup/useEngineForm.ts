@@ -9,7 +9,13 @@ import { useProfiles } from '../../container/stateHooks';
 import type { Engine } from '../../domain/engine';
 import { FLOAT_HEIGHT_RANGE_MM, MAX_NAME_LENGTH } from '../../domain/limits';
 import { formatFieldText, type NumberField, parseOptionalField, unwrapFieldResult } from '../../domain/numberField';
-import { changeEngine, createProfileDraft, isBaselineRequired, suggestProfileName } from '../../domain/profile';
+import {
+  changeEngine,
+  createProfileDraft,
+  isBaselineRequired,
+  listProfileChanges,
+  suggestProfileName,
+} from '../../domain/profile';
 import { createRecordFields } from '../../domain/syncedRecord';
 import { defineUnit } from '../../domain/units';
 import { useDiscardGuard } from '../../layouts/useDiscardGuard';
@@ -76,7 +82,7 @@ export function useEngineForm(): EngineForm {
     services.haptics.playLightImpact();
     liftGuard();
     if (savedProfile) {
-      void stores.profiles.updateRecord(savedProfile.id, fields);
+      void stores.profiles.updateRecord(savedProfile.id, listProfileChanges(savedProfile, fields));
       return navigation.goBack();
     }
     const profile = { ...createRecordFields(services.ids.createId(), services.clock.getNowMs()), ...fields };
