@@ -7,11 +7,14 @@ const LOCATION_PERMISSION =
   'Pitjet uses your location to get the weather where you are and to recognise the track. It is never linked to you.';
 const MOTION_PERMISSION = 'Pitjet reads the air pressure from the barometer, so you can jet without coverage.';
 
+function isStoreBuild(): boolean {
+  return process.env.EAS_BUILD_PROFILE === 'production';
+}
+
 /** Reads one of the owner's values. `developmentValue` applies to every build except a store build. */
 function readVariable(name: string, pattern: RegExp, developmentValue: string): string {
   const value = process.env[name]?.trim();
-  if (!value && process.env.EAS_BUILD_PROFILE === 'production')
-    throw new Error(`${name} must be set for a store build; see .env.example`);
+  if (!value && isStoreBuild()) throw new Error(`${name} must be set for a store build; see .env.example`);
   if (value && !pattern.test(value))
     throw new Error(`${name} is "${value}", which does not match ${pattern}; see .env.example`);
   return value || developmentValue;
@@ -66,7 +69,7 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-sensors', { motionPermission: MOTION_PERMISSION }],
       'expo-background-task',
       'expo-notifications',
-      './plugins/withCloudKit.ts',
+      ['./plugins/withCloudKit.ts', { environment: isStoreBuild() ? 'Production' : 'Development' }],
       './plugins/withPrivacyManifests.ts',
       [
         'expo-widgets',

@@ -1,7 +1,8 @@
-const expoConfig = require('eslint-config-expo/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
-const globals = require('globals');
 const { readdirSync } = require('node:fs');
+
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'dev/testing/**'];
 

@@ -19,6 +19,7 @@ jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
   return { ...constants, __esModule: true, default: { expoConfig: jest.requireActual('./app.config').default() } };
 });
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: () => null }));
 jest.mock('expo-task-manager');
 jest.mock('expo-widgets', () => ({
   createWidget: () => ({ updateTimeline: jest.fn() }),
@@ -40,6 +41,8 @@ jest.mock('expo', () => {
 
 beforeAll(async () => {
   await seedStorage({ ...createFakeServices(), storage: AsyncStorage }, {});
+  // The generated mock returns a promise from this synchronous function.
+  requireNativeModule('ExpoNotificationsEmitter').getLastNotificationResponse = () => null;
   jest.requireActual('./index');
 });
 

@@ -2,9 +2,9 @@ import { useReactQueryDevTools } from '@dev-plugins/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import { App } from '../src/App';
 import { type DevSetup, loadDevSetup } from './devSetup';
 import { type DevLaunch, launchDevApp } from './launchDevApp';
+import { App } from '../src/App';
 import { DevMenu } from './menu/DevMenu';
 
 const CLOCK_TICK_MS = 250;

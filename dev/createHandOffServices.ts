@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 
+import type { FakeServices } from './fakes/createFakeServices';
 import type { Services } from '../src/services/Services';
 import { showToast } from '../src/ui/Toast';
-import type { FakeServices } from './fakes/createFakeServices';
 
 /** The services that leave the app on a phone. Where the dev app cannot, a toast says what would open. */
 export function createHandOffServices(fakes: FakeServices): Pick<Services, 'feedback' | 'links'> {

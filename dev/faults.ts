@@ -1,20 +1,17 @@
-import type { Services } from '../src/services/Services';
 import type { FakeServices } from './fakes/createFakeServices';
 import { SAMPLE_POSITION } from './fakes/FakeLocation';
+import type { Services } from '../src/services/Services';
 
 /** `services` is what the app receives: `fakes`, with the services that a browser can really provide. */
 type ApplyFault = (fakes: FakeServices, services: Services) => unknown;
 
-function createPendingPromise(): Promise<never> {
-  return new Promise(() => undefined);
-}
-
 /** Conditions that can be added to any scenario. */
 export const FAULTS = {
   offline: ({ connectivity }) => connectivity.setConnected(false),
-  'backend-slow': (_, services) => {
-    services.weather = { fetchWeather: createPendingPromise };
-    services.snapshots = { uploadSnapshot: createPendingPromise, fetchSnapshot: createPendingPromise };
+  'backend-slow': (fakes, services) => {
+    const responseDelay = new Promise<void>(() => undefined);
+    services.weather = Object.assign(fakes.weather, { responseDelay });
+    services.snapshots = Object.assign(fakes.snapshots, { responseDelay });
   },
   'backend-down': (fakes, services) => {
     services.weather = Object.assign(fakes.weather, { isFailing: true });

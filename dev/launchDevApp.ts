@@ -1,6 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { createBrowserSharing } from './createBrowserSharing';
+import { createHandOffServices } from './createHandOffServices';
+import { type DevSetup, saveDevSetup } from './devSetup';
+import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { FAULTS } from './faults';
+import { seedStorage } from './samples/seedStorage';
+import { SCENARIOS } from './scenarios';
 import { type AppContainer, createAppContainer } from '../src/container/createAppContainer';
 import { runBackgroundRefresh } from '../src/container/runBackgroundRefresh';
 import { readAppInfo } from '../src/services/appInfo/readAppInfo';
@@ -11,13 +18,6 @@ import type { Services } from '../src/services/Services';
 import { createHttpSnapshotApi } from '../src/services/snapshots/createHttpSnapshotApi';
 import { createDeviceStorage } from '../src/services/storage/createDeviceStorage';
 import { createHttpWeatherSource } from '../src/services/weather/createHttpWeatherSource';
-import { createBrowserSharing } from './createBrowserSharing';
-import { type DevSetup, saveDevSetup } from './devSetup';
-import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
-import { FAULTS } from './faults';
-import { createHandOffServices } from './createHandOffServices';
-import { seedStorage } from './samples/seedStorage';
-import { SCENARIOS } from './scenarios';
 
 export interface DevLaunch {
   setup: DevSetup;

@@ -1,5 +1,3 @@
-import { HOUR_MS } from '../src/domain/time';
-import { US_UNITS } from '../src/domain/units';
 import { SAMPLE_NOW_MS } from './fakes/createFakeServices';
 import type { FaultName } from './faults';
 import {
@@ -11,6 +9,8 @@ import {
 import { createSampleSeason } from './samples/sampleSeason';
 import type { WeatherModel } from './samples/sampleWeather';
 import type { Seed } from './samples/seedStorage';
+import { HOUR_MS } from '../src/domain/time';
+import { US_UNITS } from '../src/domain/units';
 
 interface Scenario {
   /** Omitted for a fresh install, which runs on the real date and fetches from the dev backend. */

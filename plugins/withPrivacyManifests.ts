@@ -1,7 +1,7 @@
 import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { type ConfigPlugin, withXcodeProject } from 'expo/config-plugins';
+import { type ConfigPlugin, IOSConfig, withXcodeProject } from 'expo/config-plugins';
 
 const WIDGET_TARGET_NAME = 'ExpoWidgetsTarget';
 /** Declares only App Group UserDefaults, which is also all that the widget extension uses. */
@@ -33,7 +33,8 @@ const APP_MANIFEST = {
 
 /**
  * Adds the privacy manifests of the app and the widget extension; expo-widgets ships none. Mods run in reverse
- * order, so this plugin must be listed before expo-widgets.
+ * order, so this plugin must be listed before expo-widgets. The watch app must have no manifest file of its own:
+ * `pod install` adds one to every application target.
  */
 const withPrivacyManifests: ConfigPlugin = (config) =>
   withXcodeProject({ ...config, ios: { ...config.ios, privacyManifests: APP_MANIFEST } }, (modConfig) => {
@@ -44,7 +45,14 @@ const withPrivacyManifests: ConfigPlugin = (config) =>
 
     const manifestPath = path.join(WIDGET_TARGET_NAME, 'PrivacyInfo.xcprivacy');
     copyFileSync(path.join(projectRoot, EXTENSION_MANIFEST_PATH), path.join(platformProjectRoot, manifestPath));
-    modConfig.modResults.addBuildPhase([manifestPath], 'PBXResourcesBuildPhase', 'Resources', targetId);
+    modConfig.modResults.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetId);
+    IOSConfig.XcodeUtils.addResourceFileToGroup({
+      project: modConfig.modResults,
+      filepath: path.basename(manifestPath),
+      groupName: WIDGET_TARGET_NAME,
+      targetUuid: targetId,
+      isBuildFile: true,
+    });
     return modConfig;
   });
 

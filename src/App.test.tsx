@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from './domain/time';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { createSampleRun } from '../dev/samples/sampleRecords';
 import { fillFields, getControl, relaunchApp, renderApp, renderStoredApp, tapControls } from '../dev/testing/renderApp';
-import { HOUR_MS } from './domain/time';
 
 describe('first launch', () => {
   it('defaults the units from the region', async () => {

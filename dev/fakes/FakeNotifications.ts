@@ -1,10 +1,10 @@
+import { createEmitter } from './createEmitter';
 import type { Clock } from '../../src/services/clock/Clock';
 import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
 } from '../../src/services/notifications/Notifications';
-import { createEmitter } from './createEmitter';
 
 /** Like iOS, it delivers a scheduled notification when its time comes, whether or not the app runs. */
 export class FakeNotifications implements Notifications {

@@ -1,4 +1,3 @@
-import type { Services } from '../../src/services/Services';
 import { createFakeClock, type FakeClock } from './createFakeClock';
 import { FakeConnectivity, FakeLifecycle, FakeLinks } from './eventSources';
 import { FakeCloud } from './FakeCloud';
@@ -9,6 +8,7 @@ import { FakeSnapshotApi } from './FakeSnapshotApi';
 import { FakeStorage } from './FakeStorage';
 import { FakeWeatherSource } from './FakeWeatherSource';
 import { FakeBackgroundTask, FakeDisplay, FakeFeedback, FakeSharing, FakeWatch, FakeWidgets } from './recorders';
+import type { Services } from '../../src/services/Services';
 
 /** Saturday 10 October 2026, 10:18 local time. */
 export const SAMPLE_NOW_MS = new Date(2026, 9, 10, 10, 18).getTime();

@@ -1,7 +1,7 @@
+import { createEmitter } from './createEmitter';
 import type { Connectivity } from '../../src/services/connectivity/Connectivity';
 import type { Lifecycle, LifecycleState } from '../../src/services/lifecycle/Lifecycle';
 import type { Links } from '../../src/services/links/Links';
-import { createEmitter } from './createEmitter';
 
 export class FakeConnectivity implements Connectivity {
   private isConnected = true;

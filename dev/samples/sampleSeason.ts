@@ -1,13 +1,13 @@
 import { subDays } from 'date-fns/subDays';
 
+import { createRandom } from './createRandom';
+import { createSampleCalculation, createSampleRun } from './sampleRecords';
 import { findTrack } from '../../src/catalog/tracks';
 import type { EngineProfile } from '../../src/domain/profile';
 import type { Rating, Run } from '../../src/domain/run';
 import { createRecordFields } from '../../src/domain/syncedRecord';
 import { MINUTE_MS, toIsoTime } from '../../src/domain/time';
 import { SAMPLE_NOW_MS } from '../fakes/createFakeServices';
-import { createRandom } from './createRandom';
-import { createSampleCalculation, createSampleRun } from './sampleRecords';
 
 const DAYS_BETWEEN_EVENTS = 7;
 const HEAT_INTERVAL_MS = 43 * MINUTE_MS;

@@ -1,3 +1,5 @@
+import { createSampleConditions, createSampleProfile } from './sampleRecords';
+import { createSampleWeather, type WeatherModel } from './sampleWeather';
 import type { Conditions } from '../../src/domain/conditions';
 import type { EngineProfile } from '../../src/domain/profile';
 import type { RecordEntry } from '../../src/domain/recordMerge';
@@ -6,8 +8,6 @@ import type { Settings } from '../../src/domain/settings';
 import type { SyncedRecord } from '../../src/domain/syncedRecord';
 import type { Services } from '../../src/services/Services';
 import { createStores } from '../../src/stores/createStores';
-import { createSampleConditions, createSampleProfile } from './sampleRecords';
-import { createSampleWeather, type WeatherModel } from './sampleWeather';
 
 /** What an earlier launch left on the device. By default: one kart, the sample conditions and no runs. */
 export interface Seed {

@@ -1,10 +1,10 @@
+import { createRandom } from './createRandom';
+import { createSampleCalculation, createSampleRun } from './sampleRecords';
 import { ENGINES } from '../../src/catalog/engines';
 import type { Calculation } from '../../src/domain/calculation';
 import { suggestBaseline } from '../../src/domain/learning';
 import { calculateChangePct } from '../../src/domain/rounding';
 import { type FittedRun, type Rating, RATINGS } from '../../src/domain/run';
-import { createRandom } from './createRandom';
-import { createSampleCalculation, createSampleRun } from './sampleRecords';
 
 const RUN_COUNT = 12;
 const MAX_ENGINE_OFFSET = 0.06;

@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { waitForIdle } from './launchContainer';
 import { App } from '../../src/App';
 import { createAppContainer } from '../../src/container/createAppContainer';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { seedStorage } from '../samples/seedStorage';
-import { waitForIdle } from './launchContainer';
 
 /** Runs `action`, then waits for the renders, effects and animations that follow from it. */
 export async function runAndSettle(action = () => undefined) {

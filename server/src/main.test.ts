@@ -5,12 +5,12 @@ import path from 'node:path';
 
 import Database from 'better-sqlite3';
 
+import { createSqliteSnapshotRepository } from './snapshots/createSqliteSnapshotRepository';
 import { createSampleSnapshot } from '../../dev/samples/sampleRecords';
 import { FeedServer } from '../../dev/server/FeedServer';
 import { spawnServer } from '../../dev/server/spawnServer';
 import { createApiClient } from '../../src/services/http/createApiClient';
 import { createHttpSnapshotApi } from '../../src/services/snapshots/createHttpSnapshotApi';
-import { createSqliteSnapshotRepository } from './snapshots/createSqliteSnapshotRepository';
 
 let databasePath;
 beforeEach(() => {

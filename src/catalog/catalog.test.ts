@@ -1,9 +1,9 @@
-import { CARBURETTOR_IDS } from '../domain/engine';
-import { ALTITUDE_RANGE_M, isInRange } from '../domain/limits';
-import { TRACK_TYPES } from '../domain/track';
 import { ENGINES } from './engines';
 import { FUELS } from './fuels';
 import { TRACKS } from './tracks';
+import { CARBURETTOR_IDS } from '../domain/engine';
+import { ALTITUDE_RANGE_M, isInRange } from '../domain/limits';
+import { TRACK_TYPES } from '../domain/track';
 
 it('has the seven engines on their carburettors', () => {
   const namesByCarburettor = CARBURETTOR_IDS.map((id) =>

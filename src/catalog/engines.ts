@@ -1,5 +1,5 @@
-import type { Engine, Homologation } from '../domain/engine';
 import engineData from './engines.json';
+import type { Engine, Homologation } from '../domain/engine';
 
 // TypeScript widens the literals of a JSON module. `catalog.test.ts` checks the narrower type.
 export const ENGINES = engineData as Engine[];

@@ -1,6 +1,6 @@
+import fuelData from './fuels.json';
 import { createCustomFuel, CUSTOM_FUEL_ID, type Fuel } from '../domain/fuel';
 import type { ProfileDraft } from '../domain/profile';
-import fuelData from './fuels.json';
 
 export const FUELS: readonly Fuel[] = fuelData;
 

@@ -1,7 +1,7 @@
-import { createJettingParameters, type Kart } from '../domain/kart';
-import { type EngineProfile, getFixedParts } from '../domain/profile';
 import { getEngine, getHomologation } from './engines';
 import { getFuel } from './fuels';
+import { createJettingParameters, type Kart } from '../domain/kart';
+import { type EngineProfile, getFixedParts } from '../domain/profile';
 
 /** Throws when `profile` refers to an engine, homologation or fuel that is not in the catalog. */
 export function resolveKart(profile: EngineProfile): Kart {

@@ -1,6 +1,6 @@
-import type { ListedTrack, Track } from '../domain/track';
 import countryData from './countries.json';
 import trackData from './tracks.json';
+import type { ListedTrack, Track } from '../domain/track';
 
 const COUNTRY_NAMES: Record<string, string> = countryData;
 

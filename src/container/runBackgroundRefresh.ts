@@ -1,5 +1,5 @@
-import { getActiveTrackDay } from '../domain/trackDay';
 import type { AppContainer } from './createAppContainer';
+import { getActiveTrackDay } from '../domain/trackDay';
 
 /** The handler of the background task. It needs no React tree. */
 export async function runBackgroundRefresh(container: AppContainer): Promise<void> {

@@ -1,8 +1,8 @@
+import type { AppContainer } from './createAppContainer';
 import { getReadingAgeMs } from '../domain/conditions';
 import { MINUTE_MS } from '../domain/time';
 import { getActiveTrackDay } from '../domain/trackDay';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
-import type { AppContainer } from './createAppContainer';
 
 const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useContainer } from './ContainerContext';
 import { resolveKart } from '../catalog/resolveKart';
 import { type Calculation, createCalculation } from '../domain/calculation';
 import { type JetPoint, listJetPoints, selectUpcomingPoints } from '../domain/forecast';
@@ -10,7 +11,6 @@ import type { Settings } from '../domain/settings';
 import { getActiveTrackDay, type TrackDay } from '../domain/trackDay';
 import type { WeatherState } from '../domain/weather';
 import type { RuntimeState } from '../stores/runtimeState';
-import { useContainer } from './ContainerContext';
 
 export function useSettings(): Settings {
   return useStore(useContainer().stores.settings);

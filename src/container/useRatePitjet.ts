@@ -1,5 +1,5 @@
-import { showToast } from '../ui/Toast';
 import { useContainer } from './ContainerContext';
+import { showToast } from '../ui/Toast';
 
 /** Returns a function that opens the App Store's write-review page. */
 export function useRatePitjet(): () => void {

@@ -1,9 +1,9 @@
+import { useContainer } from './ContainerContext';
+import { useRuntimeValue, useWeather } from './stateHooks';
 import { findTrack } from '../catalog/tracks';
 import { isPositionPrecise } from '../domain/track';
 import type { WeatherFetchStatus } from '../stores/runtimeState';
 import type { BannerProps } from '../ui/Banner';
-import { useContainer } from './ContainerContext';
-import { useRuntimeValue, useWeather } from './stateHooks';
 
 const MANUAL_ENTRY_TITLE = 'Enter values by hand';
 

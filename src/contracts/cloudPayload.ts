@@ -1,9 +1,9 @@
 import { mixed, number, object, string } from 'yup';
 
+import { profileSchema, runSchema } from './recordSchemas';
 import type { EngineProfile } from '../domain/profile';
 import type { Run } from '../domain/run';
 import type { SyncedRecord } from '../domain/syncedRecord';
-import { profileSchema, runSchema } from './recordSchemas';
 
 const CLOUD_FORMAT_VERSION = 1;
 

@@ -1,8 +1,8 @@
+import { formatResultsAppUrl } from './appLinks';
 import type { Calculation } from '../domain/calculation';
 import { STALE_AFTER_MS } from '../domain/conditions';
 import { formatSettingChange, type JetChange } from '../domain/forecast';
 import { formatClockTime } from '../domain/time';
-import { formatResultsAppUrl } from './appLinks';
 
 /**
  * What the Live Activity, the widgets and the watch show. `GlancePayload.swift` declares the same fields.

@@ -1,17 +1,6 @@
 import { array, boolean, number, object, type ObjectSchema, string } from 'yup';
 
 import {
-  AFR_RANGE,
-  FLOAT_HEIGHT_RANGE_MM,
-  FUEL_DENSITY_RANGE_KG_L,
-  LAP_COUNT_RANGE,
-  LAP_TIME_RANGE_MS,
-  RPM_RANGE,
-} from '../domain/limits';
-import type { EngineProfile } from '../domain/profile';
-import { RATINGS, type Run } from '../domain/run';
-import { TRACK_TYPES } from '../domain/track';
-import {
   adjustmentSchema,
   clipSchema,
   createEnumSchema,
@@ -25,6 +14,17 @@ import {
   sharedResultSchema,
   timedReadingSchema,
 } from './schemaFields';
+import {
+  AFR_RANGE,
+  FLOAT_HEIGHT_RANGE_MM,
+  FUEL_DENSITY_RANGE_KG_L,
+  LAP_COUNT_RANGE,
+  LAP_TIME_RANGE_MS,
+  RPM_RANGE,
+} from '../domain/limits';
+import type { EngineProfile } from '../domain/profile';
+import { RATINGS, type Run } from '../domain/run';
+import { TRACK_TYPES } from '../domain/track';
 
 const syncedRecordSchema = object({
   id: labelSchema,

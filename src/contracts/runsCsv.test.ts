@@ -1,9 +1,9 @@
 import { assert, constantFrom, property, string } from 'fast-check';
 import { parse } from 'papaparse';
 
+import { formatRunsCsv } from './runsCsv';
 import { createSampleCalculation, createSampleRun } from '../../dev/samples/sampleRecords';
 import { METRIC_UNITS, US_UNITS } from '../domain/units';
-import { formatRunsCsv } from './runsCsv';
 
 function formatRun(run, decimalSeparator = '.', units = METRIC_UNITS) {
   return formatRunsCsv([run], { units, decimalSeparator, getTrackName: () => 'Autodrom Biłgoraj' });

@@ -1,9 +1,9 @@
 import { assert, constantFrom, property } from 'fast-check';
 
+import { decodeSnapshotFragment, encodeSnapshotFragment } from './snapshotFragment';
 import { createSampleCalculation, createSampleSnapshot } from '../../dev/samples/sampleRecords';
 import { readingArbitrary } from '../../dev/testing/arbitraries';
 import { ENGINES } from '../catalog/engines';
-import { decodeSnapshotFragment, encodeSnapshotFragment } from './snapshotFragment';
 
 const FRAGMENT = encodeSnapshotFragment(createSampleSnapshot());
 const LONGEST_PARTS = {

@@ -1,13 +1,13 @@
 import { str as calculateCrc32 } from 'crc-32';
 import { decode as decodeBase64, encodeURL as encodeBase64Url } from 'js-base64';
 
+import { parseSnapshotContent } from './snapshotSchema';
 import { PRESSURE_KINDS } from '../domain/air';
 import { CONDITIONS_SOURCES } from '../domain/conditions';
 import { RISKS } from '../domain/icing';
 import { roundToDecimals } from '../domain/rounding';
 import type { SnapshotContent } from '../domain/snapshot';
 import { type IsoTime, toIsoTime } from '../domain/time';
-import { parseSnapshotContent } from './snapshotSchema';
 
 const FRAGMENT_FORMAT_VERSION = 1;
 const MAX_FRAGMENT_LENGTH = 2000;

@@ -1,7 +1,7 @@
 import { object, type ObjectSchema } from 'yup';
 
-import { pickSnapshotContent, type SnapshotContent } from '../domain/snapshot';
 import { adjustmentSchema, isoTimeSchema, labelSchema, sharedResultSchema, timedReadingSchema } from './schemaFields';
+import { pickSnapshotContent, type SnapshotContent } from '../domain/snapshot';
 
 export const SNAPSHOT_ID_PATTERN = /^[\w-]{12}$/;
 

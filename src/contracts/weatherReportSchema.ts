@@ -1,9 +1,9 @@
 import { array, number, object, type ObjectSchema } from 'yup';
 
+import { createEnumSchema, createRangeSchema, isoTimeSchema, labelSchema } from './schemaFields';
 import { PRESSURE_KINDS } from '../domain/air';
 import { HUMIDITY_RANGE_PCT } from '../domain/limits';
 import type { ForecastHour, WeatherReport } from '../domain/weather';
-import { createEnumSchema, createRangeSchema, isoTimeSchema, labelSchema } from './schemaFields';
 
 export const forecastHourSchema: ObjectSchema<ForecastHour> = object({
   time: isoTimeSchema,

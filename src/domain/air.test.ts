@@ -1,6 +1,5 @@
 import { assert, property } from 'fast-check';
 
-import { readingArbitrary } from '../../dev/testing/arbitraries';
 import {
   calculateAirProperties,
   calculateDewPointC,
@@ -8,6 +7,7 @@ import {
   calculateSaturationPressureHpa,
   convertPressureKind,
 } from './air';
+import { readingArbitrary } from '../../dev/testing/arbitraries';
 
 const STANDARD_AIR = { tempC: 15, rhPct: 0, pressureHpa: 1013.25, pressureKind: 'sea', altitudeM: 0 };
 

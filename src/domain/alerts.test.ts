@@ -1,10 +1,10 @@
 import { array, assert, property } from 'fast-check';
 
-import { createSampleCalculation } from '../../dev/samples/sampleRecords';
-import { createNumberArbitrary } from '../../dev/testing/arbitraries';
 import { planAlerts } from './alerts';
 import { calculateJetting } from './jetting';
 import { HOUR_MS } from './time';
+import { createSampleCalculation } from '../../dev/samples/sampleRecords';
+import { createNumberArbitrary } from '../../dev/testing/arbitraries';
 
 const { parameters: GP_PARAMETERS } = createSampleCalculation().kart;
 /** The density at which the exact jet is 139.5. */

@@ -1,8 +1,8 @@
 import { assert, property } from 'fast-check';
 
+import { applyForecastChange, listJetChanges, listJetPoints, mergeForecast } from './forecast';
 import { createSampleCalculation, createSampleConditions } from '../../dev/samples/sampleRecords';
 import { readingArbitrary } from '../../dev/testing/arbitraries';
-import { applyForecastChange, listJetChanges, listJetPoints, mergeForecast } from './forecast';
 
 function createHour(hour, tempC) {
   return { time: `2026-10-10T${hour}:00:00.000Z`, tempC, rhPct: 62, pressureHpa: 1018 };

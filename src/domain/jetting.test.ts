@@ -1,11 +1,11 @@
 import { array, assert, constantFrom, integer, property } from 'fast-check';
 
+import { createCustomFuel } from './fuel';
+import { calculateJetting } from './jetting';
 import { createSampleProfile } from '../../dev/samples/sampleRecords';
 import { createNumberArbitrary } from '../../dev/testing/arbitraries';
 import { FUELS } from '../catalog/fuels';
 import { resolveKart } from '../catalog/resolveKart';
-import { createCustomFuel } from './fuel';
-import { calculateJetting } from './jetting';
 
 const PARAMETERS = {
   baseMainJet: 140,

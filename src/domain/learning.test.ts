@@ -1,5 +1,3 @@
-import { createSampleCalculation, createSampleRun } from '../../dev/samples/sampleRecords';
-import { simulateLearning } from '../../dev/samples/simulateLearning';
 import {
   convertFittedJet,
   createBaselineFromRun,
@@ -8,6 +6,8 @@ import {
   selectComparableRuns,
   suggestBaseline,
 } from './learning';
+import { createSampleCalculation, createSampleRun } from '../../dev/samples/sampleRecords';
+import { simulateLearning } from '../../dev/samples/simulateLearning';
 
 /** Recommends 140, clip 3. */
 const TODAY = createSampleCalculation();

@@ -1,7 +1,7 @@
 import { assert, constantFrom, property, string } from 'fast-check';
 
-import { createHundredthsArbitrary } from '../../dev/testing/arbitraries';
 import { parseNumber, toggleSign } from './numberParser';
+import { createHundredthsArbitrary } from '../../dev/testing/arbitraries';
 
 const ruleArbitrary = constantFrom('decimal', 'grouping', 'ambiguous');
 

@@ -1,5 +1,3 @@
-import { createSampleProfile } from '../../dev/samples/sampleRecords';
-import { getEngine } from '../catalog/engines';
 import {
   changeEngine,
   changeHomologation,
@@ -8,6 +6,8 @@ import {
   setBaseline,
   suggestProfileName,
 } from './profile';
+import { createSampleProfile } from '../../dev/samples/sampleRecords';
+import { getEngine } from '../catalog/engines';
 
 const [GP_HOMOLOGATION] = getEngine('gp').homologations;
 const GP_PARTS = { needle: 'K33', sprayNozzle: 'DP 268', idleDiffuser: 'CD1', idleJet: 60 };

@@ -1,5 +1,5 @@
-import { TRACKS } from '../catalog/tracks';
 import { createTrackSearch, detectTrack } from './track';
+import { TRACKS } from '../catalog/tracks';
 
 const searchTracks = createTrackSearch(TRACKS);
 

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
-import { EmptyState } from '../ui/EmptyState';
 import { ScreenLayout } from './ScreenLayout';
+import { EmptyState } from '../ui/EmptyState';
 
 interface ErrorBoundaryState {
   hasError: boolean;

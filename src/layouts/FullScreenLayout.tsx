@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CONTENT_STYLE } from './contentStyle';
 import { SPACING, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { CONTENT_STYLE } from './contentStyle';
 
 interface FullScreenLayoutProps {
   accessibilityLabel: string;

@@ -3,8 +3,8 @@ import { type ReactNode, use } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING, useColors } from '../ui/theme';
 import { CONTENT_STYLE } from './contentStyle';
+import { SPACING, useColors } from '../ui/theme';
 
 interface ScreenLayoutProps extends Pick<
   ScrollViewProps,

@@ -9,11 +9,11 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CONTENT_STYLE } from './contentStyle';
 import { Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACING, useColors } from '../ui/theme';
-import { CONTENT_STYLE } from './contentStyle';
 
 const MAX_SHEET_WIDTH = 480;
 

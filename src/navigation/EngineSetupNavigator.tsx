@@ -1,6 +1,8 @@
 import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 
+import type { EngineSetupRoutes, RootRoutes } from './routes';
+import { STACK_OPTIONS } from './screenOptions';
 import { BaselineScreen } from '../features/engineSetup/BaselineScreen';
 import { CustomFuelScreen } from '../features/engineSetup/CustomFuelScreen';
 import { EngineFormScreen } from '../features/engineSetup/EngineFormScreen';
@@ -8,8 +10,6 @@ import { EngineSetupProvider } from '../features/engineSetup/EngineSetupContext'
 import { FuelScreen } from '../features/engineSetup/FuelScreen';
 import { HomologationScreen } from '../features/engineSetup/HomologationScreen';
 import { OwnedJetsScreen } from '../features/engineSetup/OwnedJetsScreen';
-import type { EngineSetupRoutes, RootRoutes } from './routes';
-import { STACK_OPTIONS } from './screenOptions';
 
 const Stack = createStackNavigator<EngineSetupRoutes>();
 

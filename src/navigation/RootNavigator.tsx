@@ -2,6 +2,11 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { EngineSetupNavigator } from './EngineSetupNavigator';
+import type { RootRoutes } from './routes';
+import { SHEET_OPTIONS, STACK_OPTIONS } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+import { useAppLinks } from './useAppLinks';
 import { useContainer } from '../container/ContainerContext';
 import { ConditionsScreen } from '../features/conditions/ConditionsScreen';
 import { TrackListScreen } from '../features/conditions/TrackListScreen';
@@ -18,11 +23,6 @@ import { ShareSheet } from '../features/sharing/ShareSheet';
 import { useStorageProblemDialogs } from '../features/storageProblems/useStorageProblemDialogs';
 import { TrackModeScreen } from '../features/trackMode/TrackModeScreen';
 import { useColors } from '../ui/theme';
-import { EngineSetupNavigator } from './EngineSetupNavigator';
-import type { RootRoutes } from './routes';
-import { SHEET_OPTIONS, STACK_OPTIONS } from './screenOptions';
-import { TabNavigator } from './TabNavigator';
-import { useAppLinks } from './useAppLinks';
 
 const Stack = createStackNavigator<RootRoutes>();
 

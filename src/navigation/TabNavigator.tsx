@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import type { TabRoutes } from './routes';
 import { FuelMixScreen } from '../features/fuelMix/FuelMixScreen';
 import { LogbookScreen } from '../features/logbook/LogbookScreen';
 import { ResultsScreen } from '../features/results/ResultsScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TrackDayScreen } from '../features/trackDay/TrackDayScreen';
 import { TabBar } from '../layouts/TabBar';
-import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -40,7 +40,6 @@ export type RootRoutes = {
 
 // Types `useNavigation()` in the features, which may not import this module.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     interface RootParamList extends RootRoutes, EngineSetupRoutes {}
   }

@@ -1,10 +1,10 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import type { RootRoutes } from './routes';
 import { useContainer } from '../container/ContainerContext';
 import { parseAppLink } from '../contracts/appLinks';
 import { findProfile } from '../stores/selectors';
-import type { RootRoutes } from './routes';
 
 /** Opens the screen of each incoming link and tapped notification, once `navigation` is ready. */
 export function useAppLinks(navigation: NavigationContainerRef<RootRoutes> | null): void {

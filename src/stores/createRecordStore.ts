@@ -1,12 +1,12 @@
 import { boolean, object, type Schema, string } from 'yup';
 import { createStore } from 'zustand/vanilla';
 
-import { compareRecordVersions, type RecordEntry } from '../domain/recordMerge';
-import { editRecord, type SyncedRecord } from '../domain/syncedRecord';
-import type { Clock } from '../services/clock/Clock';
 import type { ReadonlyStore } from './createPersistedStore';
 import type { ParsedData, Persistence } from './createPersistence';
 import { RecordIndex } from './RecordIndex';
+import { compareRecordVersions, type RecordEntry } from '../domain/recordMerge';
+import { editRecord, type SyncedRecord } from '../domain/syncedRecord';
+import type { Clock } from '../services/clock/Clock';
 
 export interface RecordState<Item> {
   /** Newest first, without tombstones. */

@@ -1,7 +1,7 @@
+import { createStores, loadLaunchState } from './createStores';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createSampleProfile, createSampleRun } from '../../dev/samples/sampleRecords';
 import { seedStorage } from '../../dev/samples/seedStorage';
-import { createStores, loadLaunchState } from './createStores';
 
 const OCTOBER_KEY = 'runs:2026-10';
 const RUNS = [

@@ -1,14 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isProfileInCatalog } from '../catalog/resolveKart';
-import { profileSchema, runSchema } from '../contracts/recordSchemas';
-import { createDefaultFuelMixInput, type FuelMixInput } from '../domain/fuelMix';
-import type { EngineProfile } from '../domain/profile';
-import type { Run } from '../domain/run';
-import { createDefaultSettings, type Settings } from '../domain/settings';
-import type { WeatherState } from '../domain/weather';
-import { EMPTY_WEATHER_STATE } from '../domain/weatherTransitions';
-import type { Services } from '../services/Services';
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 import { createPersistence, type Persistence } from './createPersistence';
 import { createRecordStore, type RecordStore } from './createRecordStore';
@@ -22,6 +13,15 @@ import {
   trackDayStateSchema,
   weatherStateSchema,
 } from './storedStates';
+import { isProfileInCatalog } from '../catalog/resolveKart';
+import { profileSchema, runSchema } from '../contracts/recordSchemas';
+import { createDefaultFuelMixInput, type FuelMixInput } from '../domain/fuelMix';
+import type { EngineProfile } from '../domain/profile';
+import type { Run } from '../domain/run';
+import { createDefaultSettings, type Settings } from '../domain/settings';
+import type { WeatherState } from '../domain/weather';
+import { EMPTY_WEATHER_STATE } from '../domain/weatherTransitions';
+import type { Services } from '../services/Services';
 
 export interface Stores {
   persistence: Persistence;

@@ -1,7 +1,7 @@
+import type { Stores } from './createStores';
 import { resolveKart } from '../catalog/resolveKart';
 import { type Calculation, createCalculation } from '../domain/calculation';
 import { type EngineProfile, selectActiveProfile } from '../domain/profile';
-import type { Stores } from './createStores';
 
 export function getActiveProfile(stores: Stores): EngineProfile | null {
   return selectActiveProfile(stores.profiles.getState().records, stores.settings.getState().activeProfileId);

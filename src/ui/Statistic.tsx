@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { joinUnit } from '../domain/numberFormat';
 import { Column, Row } from './Flex';
 import { Text } from './Text';
+import { joinUnit } from '../domain/numberFormat';
 
 export function Statistic({ label, value, unit = '' }: { label: string; value: string; unit?: string }): ReactNode {
   return (

@@ -1,9 +1,9 @@
 import { type ReactNode, use } from 'react';
 
-import { clampToRange, type Range } from '../domain/limits';
 import { Row } from './Flex';
 import { HapticContext } from './HapticContext';
 import { IconButton } from './IconButton';
+import { clampToRange, type Range } from '../domain/limits';
 
 interface StepperProps {
   /** Completes the buttons' VoiceOver labels: "Increase main jet". */

@@ -2,10 +2,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { joinDetails } from '../domain/numberFormat';
-import { calculateDistanceKm, formatDistance, type Position } from '../domain/position';
-import { createTrackSearch, formatTrackLocation, type ListedTrack, sortTracksByDistance } from '../domain/track';
-import { type AltitudeUnit, formatQuantity } from '../domain/units';
 import { EmptyState } from './EmptyState';
 import { TextField } from './form/TextField';
 import { GroupedRow } from './GroupedRow';
@@ -14,6 +10,10 @@ import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
 import { SectionLabel } from './SectionLabel';
 import { RADIUS, SPACING, useColors } from './theme';
+import { joinDetails } from '../domain/numberFormat';
+import { calculateDistanceKm, formatDistance, type Position } from '../domain/position';
+import { createTrackSearch, formatTrackLocation, type ListedTrack, sortTracksByDistance } from '../domain/track';
+import { type AltitudeUnit, formatQuantity } from '../domain/units';
 
 const MAX_QUERY_LENGTH = 80;
 

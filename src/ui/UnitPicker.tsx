@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { type Unit, UNITS } from '../domain/units';
 import { SegmentedControl } from './SegmentedControl';
+import { type Unit, UNITS } from '../domain/units';
 
 interface UnitPickerProps<Value> {
   accessibilityLabel: string;

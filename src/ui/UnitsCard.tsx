@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ALTITUDE_UNITS, PRESSURE_UNITS, TEMPERATURE_UNITS, type UnitPreferences } from '../domain/units';
 import { Card } from './Card';
 import { Row } from './Flex';
 import { Text } from './Text';
 import { UnitPicker } from './UnitPicker';
+import { ALTITUDE_UNITS, PRESSURE_UNITS, TEMPERATURE_UNITS, type UnitPreferences } from '../domain/units';
 
 const PAIR_PICKER_STYLE = { width: 150 };
 

@@ -1,7 +1,7 @@
+import type { WorkflowContext } from './WorkflowContext';
 import { formatSnapshotWebUrl } from '../contracts/appLinks';
 import { encodeSnapshotFragment } from '../contracts/snapshotFragment';
 import type { SnapshotContent } from '../domain/snapshot';
-import type { WorkflowContext } from './WorkflowContext';
 
 export interface ShareLink {
   url: string;

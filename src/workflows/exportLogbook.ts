@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 
+import type { WorkflowContext } from './WorkflowContext';
 import { findTrack } from '../catalog/tracks';
 import { formatRunsCsv } from '../contracts/runsCsv';
 import type { Run } from '../domain/run';
-import type { WorkflowContext } from './WorkflowContext';
 
 export async function exportLogbook({ services, stores }: WorkflowContext, runs: readonly Run[]): Promise<void> {
   const csvText = formatRunsCsv(runs, {

@@ -1,7 +1,7 @@
+import type { WorkflowContext } from './WorkflowContext';
 import type { Calculation } from '../domain/calculation';
 import type { JetSetting } from '../domain/jetting';
 import { createRun, type Run } from '../domain/run';
-import type { WorkflowContext } from './WorkflowContext';
 
 /** Adds a run to the logbook at once. The write follows, and `Persistence` reports a failure. */
 export function saveRun(

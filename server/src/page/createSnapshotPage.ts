@@ -1,3 +1,6 @@
+import { html, type Html } from './html';
+import type { Page } from './renderDocument';
+import { renderNeedle } from './renderNeedle';
 import { formatSnapshotAppUrl, type SnapshotLocator } from '../../../src/contracts/appLinks';
 import { PRESSURE_KIND_LABELS } from '../../../src/domain/air';
 import { formatReading } from '../../../src/domain/conditions';
@@ -6,9 +9,6 @@ import { describeFullThrottleRisk } from '../../../src/domain/icing';
 import { formatFixed, joinDetails, joinUnit } from '../../../src/domain/numberFormat';
 import { describeAdjustments, SHARED_JETTING_CAUTION, type SnapshotContent } from '../../../src/domain/snapshot';
 import { formatDensity, formatQuantity, METRIC_UNITS, type Unit } from '../../../src/domain/units';
-import { html, type Html } from './html';
-import type { Page } from './renderDocument';
-import { renderNeedle } from './renderNeedle';
 
 /** A snapshot has no time zone, which would reveal its location. */
 const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' });

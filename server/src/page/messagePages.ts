@@ -1,7 +1,7 @@
-import { DAMAGED_LINK_TEXT, SNAPSHOT_NOT_FOUND_TEXT } from '../../../src/domain/snapshot';
 import { html, type Html } from './html';
 import type { Page } from './renderDocument';
 import { renderNeedle } from './renderNeedle';
+import { DAMAGED_LINK_TEXT, SNAPSHOT_NOT_FOUND_TEXT } from '../../../src/domain/snapshot';
 
 function createMessagePage(
   { title, message }: { title: string; message: string },

@@ -2,10 +2,10 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 
 import { decodeSnapshotFragment } from '../../../src/contracts/snapshotFragment';
 import type { ServerConfig } from '../config';
-import type { SnapshotRepository } from '../snapshots/SnapshotRepository';
 import { createSnapshotPage } from './createSnapshotPage';
 import { DAMAGED_LINK_PAGE, FRAGMENT_LOADER_PAGE, NOT_FOUND_PAGE } from './messagePages';
 import { type Page, renderDocument } from './renderDocument';
+import type { SnapshotRepository } from '../snapshots/SnapshotRepository';
 
 export function registerPageRoutes(
   server: FastifyInstance,

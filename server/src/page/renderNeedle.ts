@@ -1,3 +1,4 @@
+import { html, type Html } from './html';
 import {
   CLIP_POSITIONS,
   getGrooveY,
@@ -6,7 +7,6 @@ import {
   NEEDLE_TAPER_PATH,
   NEEDLE_VIEW_BOX,
 } from '../../../src/domain/needleGeometry';
-import { html, type Html } from './html';
 
 function createNeedleSvg(clip: number): Html {
   const rectangles = listNeedleRectangles(clip).map(

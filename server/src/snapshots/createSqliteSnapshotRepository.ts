@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 
-import type { SharedSnapshot } from '../../../src/domain/snapshot';
 import type { SnapshotRepository } from './SnapshotRepository';
+import type { SharedSnapshot } from '../../../src/domain/snapshot';
 
 /** Append only. The schema version in `PRAGMA user_version` is the number of applied migrations. */
 const MIGRATIONS = ['CREATE TABLE snapshots (id TEXT PRIMARY KEY, snapshot_json TEXT NOT NULL) STRICT'];

@@ -58,7 +58,7 @@ it('answers 413 for a body over 16 KB', async () => {
 
 describe('the app’s HTTP adapter', () => {
   async function connectAdapter(timeoutMs = undefined) {
-    return createHttpSnapshotApi(createApiClient(await server.listen({ host: '127.0.0.1' }), timeoutMs));
+    return createHttpSnapshotApi(createApiClient(await server.listen({ host: '127.0.0.1', port: 0 }), timeoutMs));
   }
 
   it('fetches what it uploaded', async () => {

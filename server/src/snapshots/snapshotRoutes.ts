@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import type { FastifyInstance } from 'fastify';
 
-import { parseSnapshotContent } from '../../../src/contracts/snapshotSchema';
 import type { SnapshotRepository } from './SnapshotRepository';
+import { parseSnapshotContent } from '../../../src/contracts/snapshotSchema';
 
 /** 9 bytes are 12 base64url characters. */
 const ID_BYTE_COUNT = 9;

@@ -1,8 +1,8 @@
 import { array, assert, constantFrom, property, record } from 'fast-check';
 
+import { StationIndex } from './StationIndex';
 import { createHundredthsArbitrary } from '../../../dev/testing/arbitraries';
 import { calculateDistanceKm } from '../../../src/domain/position';
-import { StationIndex } from './StationIndex';
 
 const offsetArbitrary = record({ lat: createHundredthsArbitrary(-1, 1), lon: createHundredthsArbitrary(-1, 1) });
 const centreArbitrary = constantFrom(

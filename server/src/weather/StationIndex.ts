@@ -1,6 +1,6 @@
+import { isObservationCurrent, type Observation } from './metarParser';
 import { calculateDistanceKm } from '../../../src/domain/position';
 import type { WeatherQuery } from '../../../src/domain/weather';
-import { isObservationCurrent, type Observation } from './metarParser';
 
 const MAX_DISTANCE_KM = 50;
 const MAX_ALTITUDE_DIFFERENCE_M = 300;

@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
 
-import { roundToStep } from '../../../src/domain/rounding';
-import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
-import type { WeatherQuery } from '../../../src/domain/weather';
 import { createRequestThrottle } from './createRequestThrottle';
 import { downloadFeed, type FeedOptions, waitForRefresh } from './feedClient';
 import { type Forecast, parseForecast } from './forecastParser';
+import { roundToStep } from '../../../src/domain/rounding';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
+import type { WeatherQuery } from '../../../src/domain/weather';
 
 const MAX_CELL_COUNT = 2000;
 const MAX_REQUESTS_PER_SECOND = 20;

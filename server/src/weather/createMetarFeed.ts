@@ -1,10 +1,10 @@
 import { gunzipSync } from 'node:zlib';
 
-import { MINUTE_MS } from '../../../src/domain/time';
-import type { WeatherQuery } from '../../../src/domain/weather';
 import { downloadFeed, type FeedOptions, waitForRefresh } from './feedClient';
 import { parseMetarCsv } from './metarParser';
 import { type NearestObservation, StationIndex } from './StationIndex';
+import { MINUTE_MS } from '../../../src/domain/time';
+import type { WeatherQuery } from '../../../src/domain/weather';
 
 const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_CSV_BYTES = 20_000_000;

@@ -1,8 +1,8 @@
+import { type Forecast, LAPSE_RATE_K_PER_M } from './forecastParser';
+import type { NearestObservation } from './StationIndex';
 import { roundToDecimals } from '../../../src/domain/rounding';
 import { HOUR_MS, toIsoTime } from '../../../src/domain/time';
 import type { ForecastHour, WeatherQuery, WeatherReport } from '../../../src/domain/weather';
-import { type Forecast, LAPSE_RATE_K_PER_M } from './forecastParser';
-import type { NearestObservation } from './StationIndex';
 
 const FORECAST_HORIZON_MS = 48 * HOUR_MS;
 

@@ -1,7 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 
-import { createMetarFile } from '../../../dev/samples/sampleFeeds';
 import { parseMetarCsv } from './metarParser';
+import { createMetarFile } from '../../../dev/samples/sampleFeeds';
 
 const NOW_MS = Date.parse('2026-10-10T12:00:00Z');
 

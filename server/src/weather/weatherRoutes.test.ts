@@ -94,7 +94,7 @@ describe('the reading', () => {
   });
 
   it('reaches the app’s HTTP adapter over loopback', async () => {
-    const source = createHttpWeatherSource(createApiClient(await server.listen({ host: '127.0.0.1' })));
+    const source = createHttpWeatherSource(createApiClient(await server.listen({ host: '127.0.0.1', port: 0 })));
 
     expect(await source.fetchWeather({ lat: 45.425, lon: 10.5059, altitudeM: 300 })).toMatchObject({
       tempC: 13.7,

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 
+import type { WeatherProvider } from './createWeatherProvider';
 import { LATITUDE_RANGE, LONGITUDE_RANGE } from '../../../src/contracts/schemaFields';
 import { isInRange, type Range } from '../../../src/domain/limits';
-import type { WeatherProvider } from './createWeatherProvider';
 
 /** Every altitude on land. The app applies its own, narrower range and tells the user. */
 const LAND_ALTITUDE_RANGE_M: Range = { min: -500, max: 9000 };

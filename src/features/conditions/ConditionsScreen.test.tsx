@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { createSampleConditions } from '../../../dev/samples/sampleRecords';
+import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { fillFields, getControl, renderApp, runAndSettle, tapControls } from '../../../dev/testing/renderApp';
 import { US_UNITS } from '../../domain/units';
 

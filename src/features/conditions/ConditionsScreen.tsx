@@ -1,6 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 
+import { BarometerButton } from './BarometerButton';
+import { IcingCard } from './IcingCard';
+import { SourceCard } from './SourceCard';
+import { useConditionsForm } from './useConditionsForm';
 import { useContainer } from '../../container/ContainerContext';
 import { useSettings } from '../../container/stateHooks';
 import { useWeatherFetch } from '../../container/useWeatherFetch';
@@ -11,10 +15,6 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { AirFields } from '../../ui/form/AirFields';
 import { locateDevice, suggestTrack } from '../../workflows/weather/locateDevice';
-import { BarometerButton } from './BarometerButton';
-import { IcingCard } from './IcingCard';
-import { SourceCard } from './SourceCard';
-import { useConditionsForm } from './useConditionsForm';
 
 export function ConditionsScreen(): ReactNode {
   const container = useContainer();

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
+import { useEngineDraft } from './EngineSetupContext';
+import { FuelChoiceRow } from './FuelChoiceRow';
 import { FUELS, getFuel } from '../../catalog/fuels';
 import type { Fuel } from '../../domain/fuel';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
-import { useEngineDraft } from './EngineSetupContext';
-import { FuelChoiceRow } from './FuelChoiceRow';
 
 /** The fuel of the baseline's day. It expands to the bundled fuels and the kart's custom fuel. */
 export function BaselineFuelCard({ fuel, onChange }: { fuel: Fuel; onChange: (fuel: Fuel) => void }): ReactNode {

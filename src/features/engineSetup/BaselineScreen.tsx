@@ -1,6 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
+import { BaselineFuelCard } from './BaselineFuelCard';
+import { useEngineDraft } from './EngineSetupContext';
+import { useBaselineForm } from './useBaselineForm';
 import { getHomologation } from '../../catalog/engines';
 import { TRACKS } from '../../catalog/tracks';
 import { useSettings } from '../../container/stateHooks';
@@ -20,9 +23,6 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { StepperRow } from '../../ui/StepperRow';
 import { Text } from '../../ui/Text';
 import { TrackPicker } from '../../ui/TrackPicker';
-import { BaselineFuelCard } from './BaselineFuelCard';
-import { useEngineDraft } from './EngineSetupContext';
-import { useBaselineForm } from './useBaselineForm';
 
 export function BaselineScreen(): ReactNode {
   const units = useSettings();

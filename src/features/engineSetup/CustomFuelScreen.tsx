@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
+import { useEngineDraft } from './EngineSetupContext';
 import { createCustomFuel, describeFuelEffect, REFERENCE_FUEL } from '../../domain/fuel';
 import { AFR_RANGE, FUEL_DENSITY_RANGE_KG_L } from '../../domain/limits';
 import { formatFieldText, type NumberField, parseField } from '../../domain/numberField';
@@ -17,7 +18,6 @@ import { Card } from '../../ui/Card';
 import { FormTileRow } from '../../ui/form/FormTileRow';
 import { createNumberTextSchema } from '../../ui/form/textSchemas';
 import { Text } from '../../ui/Text';
-import { useEngineDraft } from './EngineSetupContext';
 
 const AFR_FIELD: NumberField = { label: 'Air-fuel ratio', range: AFR_RANGE, unit: defineUnit('', 3) };
 const DENSITY_FIELD: NumberField = { label: 'Density', range: FUEL_DENSITY_RANGE_KG_L, unit: defineUnit('kg/L', 4) };

@@ -2,6 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
+import { EnginePicker } from './EnginePicker';
+import { useEngineSetup } from './EngineSetupContext';
+import { JettingSection } from './JettingSection';
+import { RecordsSection } from './RecordsSection';
+import { useEngineForm } from './useEngineForm';
 import { useProfiles } from '../../container/stateHooks';
 import type { EngineProfile } from '../../domain/profile';
 import { BackHeader } from '../../layouts/Header';
@@ -9,11 +14,6 @@ import { ScreenLayout } from '../../layouts/ScreenLayout';
 import { Button } from '../../ui/Button';
 import { useShowDialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
-import { EnginePicker } from './EnginePicker';
-import { useEngineSetup } from './EngineSetupContext';
-import { JettingSection } from './JettingSection';
-import { RecordsSection } from './RecordsSection';
-import { useEngineForm } from './useEngineForm';
 
 export function EngineFormScreen(): ReactNode {
   const navigation = useNavigation();

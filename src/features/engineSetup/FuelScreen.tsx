@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useEngineDraft } from './EngineSetupContext';
+import { FuelChoiceRow } from './FuelChoiceRow';
 import { FUELS, getFuel } from '../../catalog/fuels';
 import { CUSTOM_FUEL_ID, describeFuelEffect, type Fuel } from '../../domain/fuel';
 import { BackHeader } from '../../layouts/Header';
 import { ScreenLayout } from '../../layouts/ScreenLayout';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
-import { useEngineDraft } from './EngineSetupContext';
-import { FuelChoiceRow } from './FuelChoiceRow';
 
 export function FuelScreen(): ReactNode {
   const navigation = useNavigation();

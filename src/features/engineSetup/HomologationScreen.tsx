@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { useEngineDraft } from './EngineSetupContext';
+import { createPartsSchema, formatPartsInput, parsePartsInput, type PartsInput } from './partsForm';
 import { getEngine, getHomologation } from '../../catalog/engines';
 import { changeHomologation, confirmParts, getFixedParts } from '../../domain/profile';
 import { BackHeader } from '../../layouts/Header';
@@ -15,8 +17,6 @@ import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
-import { useEngineDraft } from './EngineSetupContext';
-import { createPartsSchema, formatPartsInput, parsePartsInput, type PartsInput } from './partsForm';
 
 export function HomologationScreen(): ReactNode {
   const navigation = useNavigation();

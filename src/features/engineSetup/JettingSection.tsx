@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useEngineDraft } from './EngineSetupContext';
 import { getHomologation } from '../../catalog/engines';
 import { getFuel } from '../../catalog/fuels';
 import { formatCount } from '../../domain/numberFormat';
@@ -10,7 +11,6 @@ import { Banner } from '../../ui/Banner';
 import { FormTextRow } from '../../ui/form/FormTextRow';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
-import { useEngineDraft } from './EngineSetupContext';
 
 function describeBaseline(draft: ProfileDraft): { title: string; subtitle: string } {
   const { baseline } = draft;

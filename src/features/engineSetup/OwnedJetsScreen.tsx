@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { useEngineDraft } from './EngineSetupContext';
 import { getEngine, getHomologation } from '../../catalog/engines';
 import { CARBURETTORS } from '../../domain/engine';
 import type { Range } from '../../domain/limits';
@@ -10,7 +11,6 @@ import { Button } from '../../ui/Button';
 import { ChoiceTile } from '../../ui/ChoiceTile';
 import { Column, Row } from '../../ui/Flex';
 import { Text } from '../../ui/Text';
-import { useEngineDraft } from './EngineSetupContext';
 
 const COLUMN_COUNT = 5;
 const USUAL_SIZES_BELOW_BASE = 20;

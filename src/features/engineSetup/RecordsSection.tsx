@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { useEngineDraft } from './EngineSetupContext';
 import { getEngine } from '../../catalog/engines';
 import { CARBURETTORS } from '../../domain/engine';
 import { TRACK_TYPE_LABELS, TRACK_TYPES } from '../../domain/track';
 import { FormTextRow } from '../../ui/form/FormTextRow';
 import { ListCard } from '../../ui/ListCard';
-import { SegmentedRow } from '../../ui/SegmentedRow';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { useEngineDraft } from './EngineSetupContext';
+import { SegmentedRow } from '../../ui/SegmentedRow';
 
 const TRACK_TYPE_OPTIONS = TRACK_TYPES.map((value) => ({ value, label: TRACK_TYPE_LABELS[value] }));
 

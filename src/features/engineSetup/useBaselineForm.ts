@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { mixed, number } from 'yup';
 
+import { useEngineDraft } from './EngineSetupContext';
 import { getEngine, getHomologation } from '../../catalog/engines';
 import { getFuel } from '../../catalog/fuels';
 import { useSettings } from '../../container/stateHooks';
@@ -16,7 +17,6 @@ import { type Baseline, setBaseline } from '../../domain/profile';
 import { useDiscardGuard } from '../../layouts/useDiscardGuard';
 import { createAirInputSchema, createNumberTextSchema } from '../../ui/form/textSchemas';
 import { usePressureConfirmation } from '../../ui/form/usePressureConfirmation';
-import { useEngineDraft } from './EngineSetupContext';
 
 const TYPICAL_HUMIDITY_PCT = 50;
 

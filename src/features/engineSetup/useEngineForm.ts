@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { type InferType, object, string } from 'yup';
 
+import { useEngineSetup } from './EngineSetupContext';
 import { getEngine, getHomologation } from '../../catalog/engines';
 import { useContainer } from '../../container/ContainerContext';
 import { useProfiles } from '../../container/stateHooks';
@@ -20,7 +21,6 @@ import { createRecordFields } from '../../domain/syncedRecord';
 import { defineUnit } from '../../domain/units';
 import { useDiscardGuard } from '../../layouts/useDiscardGuard';
 import { createTextSchema } from '../../ui/form/textSchemas';
-import { useEngineSetup } from './EngineSetupContext';
 
 const FLOAT_HEIGHT_FIELD: NumberField = {
   label: 'Float height',

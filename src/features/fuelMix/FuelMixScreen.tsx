@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { MixAnswer } from './MixAnswer';
 import { useContainer } from '../../container/ContainerContext';
 import { changeRatioNotation, MIX_QUANTITIES, type MixQuantity, solveFuelMix } from '../../domain/fuelMix';
 import { UNITS, VOLUME_UNITS } from '../../domain/units';
@@ -15,7 +16,6 @@ import { NumberTile, type NumberTileProps } from '../../ui/form/NumberTile';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { UnitPicker } from '../../ui/UnitPicker';
-import { MixAnswer } from './MixAnswer';
 
 const UNKNOWN_OPTIONS = MIX_QUANTITIES.map((value) => ({ value, label: `Find ${value}` }));
 const NOTATION_OPTIONS = [

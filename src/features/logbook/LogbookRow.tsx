@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { LogbookItem } from './groupRuns';
 import { findTrack } from '../../catalog/tracks';
 import { useSettings } from '../../container/stateHooks';
 import { joinDetails } from '../../domain/numberFormat';
@@ -10,7 +11,6 @@ import { GroupedRow } from '../../ui/GroupedRow';
 import { RunRow } from '../../ui/jetting/RunRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SPACING } from '../../ui/theme';
-import type { LogbookItem } from './groupRuns';
 
 export const LogbookRow = memo(function LogbookRow({
   run,

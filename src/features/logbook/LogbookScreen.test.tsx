@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { parse } from 'papaparse';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { createSampleCalculation, createSampleRun } from '../../../dev/samples/sampleRecords';
+import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import {
   fillFields,
   getControl,

@@ -3,6 +3,11 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { groupRuns } from './groupRuns';
+import { KartChart } from './KartChart';
+import { LogbookRow } from './LogbookRow';
+import { SyncProblemBanner, SyncStatusLabel } from './SyncStatus';
+import { useKartFilter } from './useKartFilter';
 import { useContainer } from '../../container/ContainerContext';
 import { useActiveProfile, useAreRunsLoaded, useProfiles } from '../../container/stateHooks';
 import { useNowMs } from '../../container/useNowMs';
@@ -16,11 +21,6 @@ import { LoadingState } from '../../ui/LoadingState';
 import { SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/Toast';
 import { exportLogbook } from '../../workflows/exportLogbook';
-import { groupRuns } from './groupRuns';
-import { KartChart } from './KartChart';
-import { LogbookRow } from './LogbookRow';
-import { SyncProblemBanner, SyncStatusLabel } from './SyncStatus';
-import { useKartFilter } from './useKartFilter';
 
 export function LogbookScreen(): ReactNode {
   const navigation = useNavigation();

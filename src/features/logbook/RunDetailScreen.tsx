@@ -1,6 +1,12 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { BaselineButton } from './BaselineButton';
+import { FittedCard } from './FittedCard';
+import { RatingsCard } from './RatingsCard';
+import { RunSummaryCard } from './RunSummaryCard';
+import { RunTextFields } from './RunTextFields';
+import { useRunTexts } from './useRunTexts';
 import { useContainer } from '../../container/ContainerContext';
 import { useRuns } from '../../container/stateHooks';
 import { useNowMs } from '../../container/useNowMs';
@@ -13,12 +19,6 @@ import { useDiscardGuard } from '../../layouts/useDiscardGuard';
 import { useShowDialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { BaselineButton } from './BaselineButton';
-import { FittedCard } from './FittedCard';
-import { RatingsCard } from './RatingsCard';
-import { RunSummaryCard } from './RunSummaryCard';
-import { RunTextFields } from './RunTextFields';
-import { useRunTexts } from './useRunTexts';
 
 /** Every valid edit is saved at once, so leaving the screen loses nothing. */
 function RunDetail({ run }: { run: Run }): ReactNode {

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
+import type { RunTextName, RunTexts } from './useRunTexts';
 import { Row } from '../../ui/Flex';
 import { FieldError } from '../../ui/form/FieldError';
 import { NotesCard } from '../../ui/form/NotesCard';
 import { NumberTile } from '../../ui/form/NumberTile';
-import type { RunTextName, RunTexts } from './useRunTexts';
 
 const NUMBER_FIELDS = [
   { name: 'laps', label: 'Laps', isInteger: true },

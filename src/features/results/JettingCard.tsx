@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { FittedSection } from './FittedSection';
 import type { Calculation } from '../../domain/calculation';
 import { describeClipLimit, describeOwnedJet, describeThinAir } from '../../domain/jettingNotes';
 import type { LeanWarning } from '../../domain/learning';
@@ -13,7 +14,6 @@ import { JettingPlate } from '../../ui/jetting/JettingPlate';
 import { PlateNote } from '../../ui/jetting/PlateNote';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
-import { FittedSection } from './FittedSection';
 
 interface JettingCardProps {
   calculation: Calculation;

@@ -1,14 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { useRuns, useSettings } from '../../container/stateHooks';
-import { useNowMs } from '../../container/useNowMs';
-import type { Calculation } from '../../domain/calculation';
-import { findLeanWarning, selectComparableRuns } from '../../domain/learning';
-import { ScreenLayout } from '../../layouts/ScreenLayout';
-import { AirFiguresCard } from '../../ui/jetting/AirFiguresCard';
-import { FixedPartsCard } from '../../ui/jetting/FixedPartsCard';
-import { IcingBanner } from '../../ui/jetting/IcingBanner';
 import { AdjustmentCard } from './AdjustmentCard';
 import { BaselineSuggestionCard } from './BaselineSuggestionCard';
 import { ConditionsCard } from './ConditionsCard';
@@ -18,6 +10,14 @@ import { MainActions, MoreActions } from './ResultsActions';
 import { ResultsHeader } from './ResultsHeader';
 import { SimilarRunsCard } from './SimilarRunsCard';
 import { useAdjustments } from './useAdjustments';
+import { useRuns, useSettings } from '../../container/stateHooks';
+import { useNowMs } from '../../container/useNowMs';
+import type { Calculation } from '../../domain/calculation';
+import { findLeanWarning, selectComparableRuns } from '../../domain/learning';
+import { ScreenLayout } from '../../layouts/ScreenLayout';
+import { AirFiguresCard } from '../../ui/jetting/AirFiguresCard';
+import { FixedPartsCard } from '../../ui/jetting/FixedPartsCard';
+import { IcingBanner } from '../../ui/jetting/IcingBanner';
 
 /** The scroll offset at which the main jet on the card is no longer readable. */
 const JET_HIDDEN_OFFSET = 100;

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ResultsContent } from './ResultsContent';
+import { KartTitle } from './ResultsHeader';
 import { resolveKart } from '../../catalog/resolveKart';
 import { useActiveProfile, useCalculation } from '../../container/stateHooks';
 import { useReadingSeen } from '../../container/useReadingSeen';
 import { TabHeader } from '../../layouts/Header';
 import { ScreenLayout } from '../../layouts/ScreenLayout';
 import { EmptyState } from '../../ui/EmptyState';
-import { KartTitle } from './ResultsHeader';
-import { ResultsContent } from './ResultsContent';
 
 export function ResultsScreen(): ReactNode {
   const navigation = useNavigation();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { type ExplanationStep, listClipSteps, listMainJetSteps } from './explanationSteps';
 import { useActiveProfile, useCalculation } from '../../container/stateHooks';
 import { BackHeader } from '../../layouts/Header';
 import { ScreenLayout } from '../../layouts/ScreenLayout';
@@ -8,7 +9,6 @@ import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
-import { type ExplanationStep, listClipSteps, listMainJetSteps } from './explanationSteps';
 
 /** The last of `steps` is the answer. */
 function StepList({ steps }: { steps: ExplanationStep[] }): ReactNode {

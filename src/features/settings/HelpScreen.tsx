@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { CLIP_GUIDE, DATA_CREDITS, GUIDE_TOPICS } from './helpContent';
 import { useContainer } from '../../container/ContainerContext';
 import { useRatePitjet } from '../../container/useRatePitjet';
 import { BackHeader } from '../../layouts/Header';
@@ -12,7 +13,6 @@ import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
-import { CLIP_GUIDE, DATA_CREDITS, GUIDE_TOPICS } from './helpContent';
 
 export function HelpScreen(): ReactNode {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { formatReportDetails } from './formatReportDetails';
 import { useContainer } from '../../container/ContainerContext';
 import { useActiveProfile, useCalculation } from '../../container/stateHooks';
 import { parseNotes } from '../../domain/notes';
@@ -13,7 +14,6 @@ import { NotesCard } from '../../ui/form/NotesCard';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/Toast';
-import { formatReportDetails } from './formatReportDetails';
 
 export function ReportProblemScreen(): ReactNode {
   const navigation = useNavigation();

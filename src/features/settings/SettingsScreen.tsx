@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { AlertSettings } from './AlertSettings';
 import { resolveKart } from '../../catalog/resolveKart';
 import { useContainer } from '../../container/ContainerContext';
 import { useProfiles, useSettings } from '../../container/stateHooks';
@@ -13,7 +14,6 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedRow } from '../../ui/SegmentedRow';
 import { Text } from '../../ui/Text';
 import { UnitsCard } from '../../ui/UnitsCard';
-import { AlertSettings } from './AlertSettings';
 
 const DARK_MODE_OPTIONS = [
   { value: 'system', label: 'System' },

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { createSampleRun, createSampleSnapshot } from '../../../dev/samples/sampleRecords';
+import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { renderApp, tapControls } from '../../../dev/testing/renderApp';
 import { createShareLink } from '../../workflows/createShareLink';
 

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
+import { ShareCard } from './ShareCard';
 import { useContainer } from '../../container/ContainerContext';
 import { useSettings } from '../../container/stateHooks';
 import type { SnapshotContent } from '../../domain/snapshot';
@@ -14,7 +15,6 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/Toast';
 import { createShareLink } from '../../workflows/createShareLink';
-import { ShareCard } from './ShareCard';
 
 function useShareUrl(snapshot: SnapshotContent): string | undefined {
   const container = useContainer();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { createSampleSnapshot } from '../../../dev/samples/sampleRecords';
+import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { renderApp, renderStoredApp, runAndSettle, tapControls } from '../../../dev/testing/renderApp';
 import { encodeSnapshotFragment } from '../../contracts/snapshotFragment';
 import { US_UNITS } from '../../domain/units';
@@ -11,7 +11,7 @@ const FRAGMENT_LINK = `pitjet://s#${encodeSnapshotFragment(createSampleSnapshot(
 
 async function launchFreshInstall(launchUrl, faultName = undefined) {
   const services = createFaultyServices(faultName);
-  if (!faultName) await services.snapshots.uploadSnapshot(createSampleSnapshot());
+  services.snapshots.contentsById.set('000000000001', createSampleSnapshot());
   services.links.launchUrl = launchUrl;
   return renderStoredApp(services);
 }

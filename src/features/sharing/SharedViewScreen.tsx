@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { SharedJetting } from './SharedJetting';
 import { useContainer } from '../../container/ContainerContext';
 import { useRuntimeValue } from '../../container/stateHooks';
 import type { SnapshotLocator } from '../../contracts/appLinks';
@@ -12,7 +13,6 @@ import { BackHeader } from '../../layouts/Header';
 import { ScreenLayout } from '../../layouts/ScreenLayout';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
-import { SharedJetting } from './SharedJetting';
 
 function HostedSnapshot({ id }: { id: string }): ReactNode {
   const { snapshots } = useContainer().services;

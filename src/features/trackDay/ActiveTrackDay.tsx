@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { CountdownCard } from './CountdownCard';
+import { JetChangesCard } from './JetChangesCard';
+import { AlertsNotice, LiveActivityNotice, NoForecastNotice } from './TrackDayNotices';
 import { useContainer } from '../../container/ContainerContext';
 import { useSettings, useUpcomingJetPoints } from '../../container/stateHooks';
 import { useReadingSeen } from '../../container/useReadingSeen';
@@ -11,9 +14,6 @@ import { ScreenLayout } from '../../layouts/ScreenLayout';
 import { Button } from '../../ui/Button';
 import { HourlyJetCard } from '../../ui/charts/HourlyJetCard';
 import { useShowDialog } from '../../ui/Dialog';
-import { CountdownCard } from './CountdownCard';
-import { JetChangesCard } from './JetChangesCard';
-import { AlertsNotice, LiveActivityNotice, NoForecastNotice } from './TrackDayNotices';
 
 interface ActiveTrackDayProps {
   trackDay: TrackDay;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { createSampleConditions } from '../../../dev/samples/sampleRecords';
+import { createFaultyServices } from '../../../dev/testing/createFaultyServices';
 import { relaunchApp, renderApp, runAndSettle, tapControls } from '../../../dev/testing/renderApp';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useActiveTrackDay, useCalculation, useProfiles } from '../../container/stateHooks';
-import { useNowMs } from '../../container/useNowMs';
 import { ActiveTrackDay } from './ActiveTrackDay';
 import { TrackDayStart } from './TrackDayStart';
+import { useActiveTrackDay, useCalculation, useProfiles } from '../../container/stateHooks';
+import { useNowMs } from '../../container/useNowMs';
 
 export function TrackDayScreen(): ReactNode {
   const nowMs = useNowMs();

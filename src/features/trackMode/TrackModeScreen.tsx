@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useFullBrightness } from './useFullBrightness';
 import { useActiveProfile, useCalculation, useRuns } from '../../container/stateHooks';
 import { useNowMs } from '../../container/useNowMs';
 import type { Calculation } from '../../domain/calculation';
@@ -17,7 +18,6 @@ import { NeedleDiagram } from '../../ui/jetting/NeedleDiagram';
 import { StaleChip } from '../../ui/jetting/StaleChip';
 import { Numeral } from '../../ui/Numeral';
 import { Text } from '../../ui/Text';
-import { useFullBrightness } from './useFullBrightness';
 
 function TrackModeDisplay({ calculation, onExit }: { calculation: Calculation; onExit: () => void }): ReactNode {
   const nowMs = useNowMs();

@@ -1,8 +1,8 @@
 import { Barometer as BarometerSensor, Pedometer } from 'expo-sensors';
 
+import type { Barometer } from './Barometer';
 import { calculateMedian } from '../../domain/median';
 import { resolveWithin } from '../clock/resolveWithin';
-import type { Barometer } from './Barometer';
 
 const SAMPLE_COUNT = 3;
 const SAMPLING_TIMEOUT_MS = 10_000;

@@ -1,7 +1,7 @@
 import { createLiveActivity } from 'expo-widgets';
 
-import { EMPTY_GLANCE_PAYLOAD } from '../../contracts/glancePayload';
 import { createDeviceLiveActivities } from './createDeviceLiveActivities';
+import { EMPTY_GLANCE_PAYLOAD } from '../../contracts/glancePayload';
 
 jest.mock('expo-widgets', () => ({ createLiveActivity: jest.fn() }));
 

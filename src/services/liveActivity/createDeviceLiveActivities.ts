@@ -1,8 +1,8 @@
 import { createLiveActivity, type LiveActivity } from 'expo-widgets';
 
+import type { LiveActivities } from './LiveActivities';
 import type { GlancePayload } from '../../contracts/glancePayload';
 import { TrackDayActivity } from '../../widgets/TrackDayActivity';
-import type { LiveActivities } from './LiveActivities';
 
 export function createDeviceLiveActivities(): LiveActivities {
   const factory = createLiveActivity('TrackDayActivity', TrackDayActivity);

@@ -1,9 +1,9 @@
 import * as Location from 'expo-location';
 
+import type { LocationService } from './LocationService';
 import type { DevicePosition } from '../../domain/position';
 import { MINUTE_MS } from '../../domain/time';
 import { resolveWithin } from '../clock/resolveWithin';
-import type { LocationService } from './LocationService';
 
 const FIX_TIMEOUT_MS = 10_000;
 const MAX_LAST_FIX_AGE_MS = 10 * MINUTE_MS;

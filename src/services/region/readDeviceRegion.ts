@@ -7,7 +7,7 @@ const TEMPERATURE_UNITS_BY_NAME = { celsius: 'C', fahrenheit: 'F' } as const;
 export function readDeviceRegion(): Region {
   const [locale] = getLocales();
   return {
-    usesUsUnits: locale.measurementSystem === 'us',
+    usesUsUnits: locale.measurementSystem ? locale.measurementSystem === 'us' : locale.regionCode === 'US',
     tempUnit: locale.temperatureUnit ? TEMPERATURE_UNITS_BY_NAME[locale.temperatureUnit] : null,
     decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
   };

@@ -1,8 +1,8 @@
 import type { AxiosInstance } from 'axios';
 import { object, string } from 'yup';
 
-import { parseSnapshotContent, SNAPSHOT_ID_PATTERN } from '../../contracts/snapshotSchema';
 import type { SnapshotApi } from './SnapshotApi';
+import { parseSnapshotContent, SNAPSHOT_ID_PATTERN } from '../../contracts/snapshotSchema';
 
 const uploadResponseSchema = object({ id: string().required().matches(SNAPSHOT_ID_PATTERN) }).required();
 

@@ -1,8 +1,8 @@
 import type { AxiosInstance } from 'axios';
 
+import type { WeatherSource } from './WeatherSource';
 import { weatherReportSchema } from '../../contracts/weatherReportSchema';
 import { roundPosition } from '../../domain/position';
-import type { WeatherSource } from './WeatherSource';
 
 export function createHttpWeatherSource(client: AxiosInstance): WeatherSource {
   return {

@@ -1,7 +1,7 @@
 import { createWidget } from 'expo-widgets';
 
-import { JetWidget } from '../../widgets/JetWidget';
 import type { Widgets } from './Widgets';
+import { JetWidget } from '../../widgets/JetWidget';
 
 export function createDeviceWidgets(): Widgets {
   // The name must equal the widget's `name` in app.config.ts.

@@ -4,9 +4,9 @@ import { createFakeServices, SAMPLE_NOW_MS } from '../../../dev/fakes/createFake
 import { FakeCloud } from '../../../dev/fakes/FakeCloud';
 import { createSampleCalculation } from '../../../dev/samples/sampleRecords';
 import { createAppContainer } from '../../container/createAppContainer';
+import { createRun } from '../../domain/run';
 import { HOUR_MS } from '../../domain/time';
 import { CloudError } from '../../services/cloud/CloudStore';
-import { createRun } from '../../domain/run';
 
 const CALCULATION = createSampleCalculation();
 

@@ -1,3 +1,5 @@
+import type { Outlook } from './readOutlook';
+import { updateTrackDay } from './settleTrackDayState';
 import { formatResultsAppUrl } from '../../contracts/appLinks';
 import { type AlertReference, getReferenceAfterCalculation, planAlerts, type PlannedAlert } from '../../domain/alerts';
 import { formatAlertText } from '../../domain/alertText';
@@ -7,8 +9,6 @@ import { HOUR_MS } from '../../domain/time';
 import { getRenewalReminderMs, type TrackDay } from '../../domain/trackDay';
 import type { LocalNotification } from '../../services/notifications/Notifications';
 import type { Stores } from '../../stores/createStores';
-import type { Outlook } from './readOutlook';
-import { updateTrackDay } from './settleTrackDayState';
 
 function planAlertsFrom(
   stores: Stores,

@@ -1,8 +1,8 @@
 import { getReferenceAfterAlert } from '../../domain/alerts';
+import { toIsoTime } from '../../domain/time';
 import { getActiveTrackDay, type TrackDay } from '../../domain/trackDay';
 import type { Stores } from '../../stores/createStores';
 import { findProfile } from '../../stores/selectors';
-import { toIsoTime } from '../../domain/time';
 
 export function updateTrackDay(stores: Stores, changes: Partial<TrackDay>): void {
   const { trackDay } = stores.trackDay.getState();

@@ -1,9 +1,9 @@
+import { declineTrack } from './locateDevice';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createSampleConditions } from '../../../dev/samples/sampleRecords';
 import { advanceClock, launchContainer, waitForIdle } from '../../../dev/testing/launchContainer';
 import { findTrack } from '../../catalog/tracks';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
-import { declineTrack } from './locateDevice';
 
 const MILAN = { lat: 45.46421, lon: 9.19034, accuracyM: 30, altitudeM: 620 };
 const TYPED_READING = { tempC: 12, rhPct: 70, pressureHpa: 1003, pressureKind: 'station', altitudeM: 125 };

@@ -2,8 +2,8 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { TRACKS } from '../../catalog/tracks';
 import type { DevicePosition } from '../../domain/position';
-import { detectTrack } from '../../domain/track';
 import { toIsoTime } from '../../domain/time';
+import { detectTrack } from '../../domain/track';
 import type { TrackDecision } from '../../domain/weather';
 import type { WorkflowContext } from '../WorkflowContext';
 
