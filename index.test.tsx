@@ -20,6 +20,10 @@ jest.mock('expo-constants', () => {
   return { ...constants, __esModule: true, default: { expoConfig: jest.requireActual('./app.config').default() } };
 });
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: () => null }));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+}));
 jest.mock('expo-task-manager');
 jest.mock('expo-widgets', () => ({
   createWidget: () => ({ updateTimeline: jest.fn() }),
@@ -41,8 +45,6 @@ jest.mock('expo', () => {
 
 beforeAll(async () => {
   await seedStorage({ ...createFakeServices(), storage: AsyncStorage }, {});
-  // The generated mock returns a promise from this synchronous function.
-  requireNativeModule('ExpoNotificationsEmitter').getLastNotificationResponse = () => null;
   jest.requireActual('./index');
 });
 

@@ -8,7 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'lucide-react-native',
-  '@shopify/flash-list',
+
   '@gorhom',
 ];
 

@@ -16,6 +16,5 @@ export default function createDevConfig({ projectRoot }: ConfigContext): ExpoCon
     extra,
     ios,
     platforms: ['ios', 'web'],
-    web: { favicon: '../assets/icon.png' },
   };
 }

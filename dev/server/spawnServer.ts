@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 export async function spawnServer(
   environment: Record<string, string>,
 ): Promise<{ origin: string; child: ChildProcess }> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', 'server/src/main.ts'], {
     cwd: path.join(__dirname, '../..'),
     env: { NODE_ENV: 'production', PORT: '0', RATE_LIMIT_PER_MINUTE: '100000000', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -9,9 +9,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// The test renderer has no layout for the sheet or FlashList to measure. The Playwright tests use the real ones.
+// The test renderer has no layout for the sheet to measure. The Playwright tests use the real one.
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
-jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 
 configureGlobal({ seed: 27, numRuns: 200 });
 

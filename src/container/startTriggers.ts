@@ -77,7 +77,8 @@ function subscribeToLifecycle(container: AppContainer): Unsubscribe {
   let wasInBackground = lifecycle.getState() === 'background';
   return lifecycle.subscribe((state) => {
     if (state === 'inactive') return;
-    if (state === 'background') void container.reconcileTrackDay();
+    // Timers stop in the background, so a debounced sync must start now.
+    if (state === 'background') void Promise.all([container.reconcileTrackDay(), container.syncLogbook()]);
     else if (wasInBackground) refreshAll(container);
     wasInBackground = state === 'background';
   });

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useContainer } from './ContainerContext';
@@ -32,8 +33,14 @@ export function useActiveProfile(): EngineProfile | null {
   return selectActiveProfile(useProfiles(), useSettings().activeProfileId);
 }
 
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
+/** A screen behind the focused one does not render for each edit of a run. It catches up when it regains focus. */
 export function useRuns(): Run[] {
-  return useStore(useContainer().stores.runs, (state) => state.records);
+  const { runs } = useContainer().stores;
+  return useSyncExternalStore(useIsFocused() ? runs.subscribe : subscribeToNothing, () => runs.getState().records);
 }
 
 export function useAreRunsLoaded(): boolean {

@@ -2,6 +2,7 @@ import { type Engine, type FixedParts, formatEngineName, type Homologation } fro
 import { REFERENCE_FUEL } from './fuel';
 import type { SyncedRecord } from './syncedRecord';
 import type { TrackType } from './track';
+import { formatDensity } from './units';
 
 /** A jet and clip that ran well on one engine, with the air and fuel of that day. */
 export interface Baseline {
@@ -70,17 +71,22 @@ function normalizePartName(name: string): string {
   return name.replace(/[\s-]/g, '').toUpperCase();
 }
 
+function isSamePartName(first: string, second: string): boolean {
+  return first === second || normalizePartName(first) === normalizePartName(second);
+}
+
 /** Compares the needle and spray nozzle, the parts that a main jet size depends on. "dp268" equals "DP 268". */
 export function hasSameMeteringParts(first: FixedParts, second: Pick<FixedParts, 'needle' | 'sprayNozzle'>): boolean {
-  return (
-    normalizePartName(first.needle) === normalizePartName(second.needle) &&
-    normalizePartName(first.sprayNozzle) === normalizePartName(second.sprayNozzle)
-  );
+  return isSamePartName(first.needle, second.needle) && isSamePartName(first.sprayNozzle, second.sprayNozzle);
 }
 
 /** True when the catalog has no safe starting jet for this engine with these parts. */
 export function isBaselineRequired(draft: ProfileDraft, homologation: Homologation): boolean {
   return homologation.requiresBaseline || !hasSameMeteringParts(homologation, getFixedParts(draft, homologation));
+}
+
+export function formatBaseline({ mainJet, clip, densityKgM3 }: Baseline): string {
+  return `${mainJet}, clip ${clip} at ${formatDensity(densityKgM3)}`;
 }
 
 /** Adjustments are relative to the base jet, so they reset with it. */

@@ -1,6 +1,6 @@
+import type { Adjustments } from './adjustments';
 import type { Result } from './calculation';
 import { pickTimedReading, type TimedReading } from './conditions';
-import { formatSignedPct, joinDetails } from './numberFormat';
 import { type CalculationRecord, getRunSetting, type Run } from './run';
 import type { IsoTime } from './time';
 
@@ -18,11 +18,6 @@ export const DAMAGED_LINK_TEXT = {
 };
 
 type SharedResult = Omit<Result, 'unroundedMainJet'>;
-
-export interface Adjustments {
-  highAdjPct?: number;
-  midAdjPct?: number;
-}
 
 /** A shared jetting before the server assigns its id. It has no position, track or kart name. */
 export interface SnapshotContent extends Adjustments {
@@ -78,13 +73,4 @@ export function createSnapshotContent(
 export function createRunSnapshot(run: Run): SnapshotContent {
   const result = { ...run.result, ...getRunSetting(run) };
   return createSnapshotContent({ ...run, result }, run.createdAt);
-}
-
-/** Returns "Adjusted: high +2 % · mid −5 %", or null when both adjustments are 0. */
-export function describeAdjustments({ highAdjPct = 0, midAdjPct = 0 }: Adjustments): string | null {
-  const details = joinDetails([
-    highAdjPct !== 0 && `high ${formatSignedPct(highAdjPct, 0)}`,
-    midAdjPct !== 0 && `mid ${formatSignedPct(midAdjPct, 0)}`,
-  ]);
-  return details === '' ? null : `Adjusted: ${details}`;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { type ColorName, useColors } from './theme';
@@ -11,7 +11,7 @@ interface NumeralProps {
 }
 
 /** Display digits of a fixed `size`. Margins trim the empty space around them; a smaller line height would clip on iOS. */
-export function Numeral({ children, size, color }: NumeralProps): ReactNode {
+export const Numeral = memo(function Numeral({ children, size, color }: NumeralProps): ReactNode {
   const colors = useColors();
   return (
     <Text
@@ -30,4 +30,4 @@ export function Numeral({ children, size, color }: NumeralProps): ReactNode {
       {children}
     </Text>
   );
-}
+});

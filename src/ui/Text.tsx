@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, useColors } from './theme';
@@ -13,7 +13,7 @@ interface TextProps extends Pick<NativeTextProps, 'numberOfLines' | 'role' | 'ar
   isCompact?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -27,6 +27,7 @@ export function Text({
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : getMaxFontScale(variantStyle.fontSize)}
       numberOfLines={isCompact ? 1 : undefined}
       adjustsFontSizeToFit={isCompact}
+      minimumFontScale={0.7}
       style={[
         variantStyle,
         { color: colors[color], textAlign: align, flexShrink: 1 },
@@ -35,4 +36,4 @@ export function Text({
       {...textProps}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,10 +26,9 @@ interface TrackPickerProps {
   onSelect: (track: ListedTrack | null) => void;
 }
 
-export function TrackPicker({ tracks, selectedTrackId, position, altUnit, onSelect }: TrackPickerProps): ReactNode {
-  const colors = useColors();
+const TrackMatches = memo(function TrackMatches(props: TrackPickerProps & { query: string }): ReactNode {
+  const { tracks, selectedTrackId, position, altUnit, onSelect, query } = props;
   const insets = useSafeAreaInsets();
-  const [query, setQuery] = useState('');
   const searchTracks = useMemo(() => {
     const sortedTracks = position
       ? sortTracksByDistance(tracks, position)
@@ -44,6 +43,53 @@ export function TrackPicker({ tracks, selectedTrackId, position, altUnit, onSele
   }
 
   return (
+    <FlatList
+      data={matches}
+      windowSize={3}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.screen }}
+      ListHeaderComponent={
+        query === '' ? (
+          <View style={styles.header}>
+            {selectedTrackId !== null && (
+              <ListCard>
+                <ListRow icon="locationOff" title="I am somewhere else" onPress={() => onSelect(null)} />
+              </ListCard>
+            )}
+            <SectionLabel>{position ? 'Nearest first' : `${tracks.length} tracks`}</SectionLabel>
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title="No track matches"
+          message="Try the town, or enter the altitude yourself."
+          action={{ label: 'Enter the altitude', onPress: () => onSelect(null) }}
+        />
+      }
+      renderItem={({ item: track, index }) => (
+        <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>
+          <ListRow
+            title={track.name}
+            subtitle={describeTrack(track)}
+            isSelected={track.id === selectedTrackId}
+            onPress={() => onSelect(track)}
+          />
+        </GroupedRow>
+      )}
+    />
+  );
+});
+
+export function TrackPicker(props: TrackPickerProps): ReactNode {
+  const colors = useColors();
+  const [query, setQuery] = useState('');
+  // The typed character renders first, and the list right after it.
+  const deferredQuery = useDeferredValue(query);
+  return (
     <>
       <View style={[styles.search, { backgroundColor: colors.surfaceMuted }]}>
         <Icon name="search" color="textMuted" />
@@ -57,43 +103,7 @@ export function TrackPicker({ tracks, selectedTrackId, position, altUnit, onSele
           clearButtonMode="while-editing"
         />
       </View>
-      <FlatList
-        data={matches}
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.screen }}
-        ListHeaderComponent={
-          query === '' ? (
-            <View style={styles.header}>
-              {selectedTrackId !== null && (
-                <ListCard>
-                  <ListRow icon="locationOff" title="I am somewhere else" onPress={() => onSelect(null)} />
-                </ListCard>
-              )}
-              <SectionLabel>{position ? 'Nearest first' : `${tracks.length} tracks`}</SectionLabel>
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title="No track matches"
-            message="Try the town, or enter the altitude yourself."
-            action={{ label: 'Enter the altitude', onPress: () => onSelect(null) }}
-          />
-        }
-        renderItem={({ item: track, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>
-            <ListRow
-              title={track.name}
-              subtitle={describeTrack(track)}
-              isSelected={track.id === selectedTrackId}
-              onPress={() => onSelect(track)}
-            />
-          </GroupedRow>
-        )}
-      />
+      <TrackMatches {...props} query={deferredQuery} />
     </>
   );
 }

@@ -2,12 +2,13 @@ import { html, type Html } from './html';
 import type { Page } from './renderDocument';
 import { renderNeedle } from './renderNeedle';
 import { formatSnapshotAppUrl, type SnapshotLocator } from '../../../src/contracts/appLinks';
+import { describeAdjustments } from '../../../src/domain/adjustments';
 import { PRESSURE_KIND_LABELS } from '../../../src/domain/air';
 import { formatReading } from '../../../src/domain/conditions';
 import { listFixedParts } from '../../../src/domain/engine';
 import { describeFullThrottleRisk } from '../../../src/domain/icing';
 import { formatFixed, joinDetails, joinUnit } from '../../../src/domain/numberFormat';
-import { describeAdjustments, SHARED_JETTING_CAUTION, type SnapshotContent } from '../../../src/domain/snapshot';
+import { SHARED_JETTING_CAUTION, type SnapshotContent } from '../../../src/domain/snapshot';
 import { formatDensity, formatQuantity, METRIC_UNITS, type Unit } from '../../../src/domain/units';
 
 /** A snapshot has no time zone, which would reveal its location. */

@@ -16,6 +16,12 @@ function getBandIndex(lat: number): number {
   return Math.floor(lat / BAND_HEIGHT_DEGREES);
 }
 
+/** An upper bound, in degrees, that rules out most stations of a band without trigonometry. */
+function getMaxLongitudeDifference(lat: number): number {
+  const polewardLatitude = Math.min(90, Math.abs(lat) + BAND_HEIGHT_DEGREES);
+  return BAND_HEIGHT_DEGREES / Math.cos((polewardLatitude * Math.PI) / 180);
+}
+
 /** The latest observation of each station, grouped into latitude bands. */
 export class StationIndex {
   private observationsByBand = new Map<number, Observation[]>();
@@ -38,8 +44,11 @@ export class StationIndex {
 
   findNearest(query: WeatherQuery, nowMs: number): NearestObservation | null {
     let nearest: NearestObservation | null = null;
+    const maxLongitudeDifference = getMaxLongitudeDifference(query.lat);
     for (const bandOffset of [-1, 0, 1]) {
       for (const observation of this.observationsByBand.get(getBandIndex(query.lat) + bandOffset) ?? []) {
+        const longitudeDifference = 180 - Math.abs(180 - Math.abs(query.lon - observation.lon));
+        if (longitudeDifference > maxLongitudeDifference) continue;
         const altitudeDifferenceM = Math.abs((query.altitudeM ?? observation.elevationM) - observation.elevationM);
         if (altitudeDifferenceM > MAX_ALTITUDE_DIFFERENCE_M) continue;
 

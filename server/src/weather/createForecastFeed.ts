@@ -7,7 +7,7 @@ import { roundToStep } from '../../../src/domain/rounding';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import type { WeatherQuery } from '../../../src/domain/weather';
 
-const MAX_CELL_COUNT = 2000;
+const MAX_CELL_COUNT = 1000;
 const MAX_REQUESTS_PER_SECOND = 20;
 const RETRY_INTERVAL_MS = MINUTE_MS;
 const DEFAULT_EXPIRY_MS = 30 * MINUTE_MS;

@@ -1,27 +1,9 @@
 import { type Forecast, LAPSE_RATE_K_PER_M } from './forecastParser';
+import { listForecastHours } from './hourlyForecast';
 import type { NearestObservation } from './StationIndex';
 import { roundToDecimals } from '../../../src/domain/rounding';
-import { HOUR_MS, toIsoTime } from '../../../src/domain/time';
-import type { ForecastHour, WeatherQuery, WeatherReport } from '../../../src/domain/weather';
-
-const FORECAST_HORIZON_MS = 48 * HOUR_MS;
-
-function adjustTemperatureC(tempC: number, fromAltitudeM: number, toAltitudeM: number): number {
-  return roundToDecimals(tempC - LAPSE_RATE_K_PER_M * (toAltitudeM - fromAltitudeM), 1);
-}
-
-/** Selects the current hour and the next 48 by time, because the steps of a forecast widen. */
-function listForecastHours(forecast: Forecast | null, altitudeM: number, nowMs: number): ForecastHour[] {
-  if (!forecast) return [];
-  return forecast.steps
-    .filter(({ timeMs }) => timeMs > nowMs - HOUR_MS && timeMs <= nowMs + FORECAST_HORIZON_MS)
-    .map(({ time, tempC, rhPct, pressureHpa }) => ({
-      time,
-      tempC: adjustTemperatureC(tempC, forecast.altitudeM, altitudeM),
-      rhPct,
-      pressureHpa,
-    }));
-}
+import { toIsoTime } from '../../../src/domain/time';
+import type { WeatherQuery, WeatherReport } from '../../../src/domain/weather';
 
 function createStationReport(
   query: WeatherQuery,
@@ -31,7 +13,7 @@ function createStationReport(
 ): WeatherReport {
   const altitudeM = query.altitudeM ?? observation.elevationM;
   return {
-    tempC: adjustTemperatureC(observation.tempC, observation.elevationM, altitudeM),
+    tempC: roundToDecimals(observation.tempC - LAPSE_RATE_K_PER_M * (altitudeM - observation.elevationM), 1),
     rhPct: roundToDecimals(observation.rhPct, 1),
     pressureHpa: roundToDecimals(observation.qnhHpa, 1),
     pressureKind: 'sea',
@@ -39,7 +21,7 @@ function createStationReport(
     fetchedAt: toIsoTime(observation.observedAtMs),
     source: 'NOAA',
     station: { id: observation.stationId, distanceKm: roundToDecimals(distanceKm, 1) },
-    hourly: listForecastHours(forecast, altitudeM, nowMs),
+    hourly: forecast ? listForecastHours(forecast, altitudeM, nowMs) : [],
   };
 }
 

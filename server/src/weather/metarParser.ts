@@ -48,9 +48,16 @@ export function isObservationCurrent(observation: Observation, nowMs: number): b
 
 /** Returns the plausible, current observations in NOAA's METAR cache. */
 export function parseMetarCsv(csvText: string, nowMs: number): Observation[] {
-  // The header has duplicate names, so rows are read by index.
-  const [header = [], ...rows] = parse<string[]>(csvText, { delimiter: ',' }).data;
-  return rows
-    .flatMap((row) => parseObservation((columnName) => row[header.indexOf(columnName)] ?? '') ?? [])
-    .filter((observation) => isObservationCurrent(observation, nowMs));
+  const observations: Observation[] = [];
+  let header: string[] | undefined;
+  // `step` keeps one row in memory at a time. The header has duplicate names, so rows are read by index.
+  parse<string[]>(csvText, {
+    delimiter: ',',
+    step({ data: row }) {
+      const columnNames = (header ??= row);
+      const observation = parseObservation((columnName) => row[columnNames.indexOf(columnName)] ?? '');
+      if (observation && isObservationCurrent(observation, nowMs)) observations.push(observation);
+    },
+  });
+  return observations;
 }

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import type { WeatherProvider } from './createWeatherProvider';
+import { serializeReport } from './hourlyForecast';
 import { LATITUDE_RANGE, LONGITUDE_RANGE } from '../../../src/contracts/schemaFields';
 import { isInRange, type Range } from '../../../src/domain/limits';
 
@@ -28,6 +29,6 @@ export function registerWeatherRoutes(server: FastifyInstance, provider: Weather
       altitudeM: altitudeM === undefined ? undefined : Number(altitudeM),
     });
     if (!report) return reply.code(503).send({ message: 'No current observation or forecast is available' });
-    return reply.header('cache-control', 'no-store').send(report);
+    return reply.header('cache-control', 'no-store').type('application/json').send(serializeReport(report));
   });
 }

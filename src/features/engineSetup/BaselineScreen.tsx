@@ -8,7 +8,7 @@ import { getHomologation } from '../../catalog/engines';
 import { TRACKS } from '../../catalog/tracks';
 import { useSettings } from '../../container/stateHooks';
 import { CLIP_RANGE } from '../../domain/limits';
-import { isBaselineRequired } from '../../domain/profile';
+import { formatBaseline, isBaselineRequired } from '../../domain/profile';
 import type { ListedTrack } from '../../domain/track';
 import { formatMagnitude } from '../../domain/units';
 import { BackHeader } from '../../layouts/Header';
@@ -77,6 +77,9 @@ export function BaselineScreen(): ReactNode {
           <Text variant="paragraph" color="textMuted">
             Enter a jet that ran well on this engine. Pitjet then works from it, and both fine adjustments return to 0.
           </Text>
+        )}
+        {draft.baseline && (
+          <Banner tone="neutral" icon="baseline" title={`This replaces ${formatBaseline(draft.baseline)}`} />
         )}
         <FormTileRow tiles={[{ name: 'mainJet', field: mainJetField, icon: 'jet' }]} />
         <ListCard>

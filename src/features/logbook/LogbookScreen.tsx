@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
-import { RefreshControl } from 'react-native';
+import { FlatList, RefreshControl } from 'react-native';
 
 import { groupRuns } from './groupRuns';
 import { KartChart } from './KartChart';
@@ -73,13 +72,12 @@ export function LogbookScreen(): ReactNode {
 
   return (
     <ScreenLayout header={header} hasOwnScrolling>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={({ run }) => run.id}
         renderItem={({ item }) => <LogbookRow {...item} nowMs={nowMs} />}
         refreshControl={refreshControl}
-        // A new run is inserted at the top and must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={7}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: SPACING.screen }}
         ListHeaderComponent={

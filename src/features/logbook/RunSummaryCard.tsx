@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { findTrack } from '../../catalog/tracks';
 import { useSettings } from '../../container/stateHooks';
+import { describeAdjustments } from '../../domain/adjustments';
 import { formatReading } from '../../domain/conditions';
 import { formatFixedParts } from '../../domain/engine';
 import { joinDetails } from '../../domain/numberFormat';
 import type { Run } from '../../domain/run';
-import { describeAdjustments } from '../../domain/snapshot';
 import { formatDensity } from '../../domain/units';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Flex';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import type { Adjustments } from '../../domain/adjustments';
 import type { Calculation } from '../../domain/calculation';
 import { formatFixed } from '../../domain/numberFormat';
-import type { Adjustments } from '../../domain/snapshot';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Flex';
 import { AdjustmentSlider } from '../../ui/jetting/AdjustmentSlider';
@@ -15,24 +15,12 @@ interface AdjustmentCardProps {
   onCommit: (adjustments: Adjustments) => void;
 }
 
-export function AdjustmentCard({ calculation, onPreview, onCommit }: AdjustmentCardProps): ReactNode {
+export function AdjustmentCard({ calculation, ...handlers }: AdjustmentCardProps): ReactNode {
   const { profile } = calculation.kart;
   return (
     <Card title="Fine adjustment" detail={`Exact jet ${formatFixed(calculation.result.unroundedMainJet, 1)}`}>
-      <AdjustmentSlider
-        label="High"
-        partName="main jet"
-        valuePct={profile.highAdjPct}
-        onPreview={(highAdjPct) => onPreview({ highAdjPct })}
-        onCommit={(highAdjPct) => onCommit({ highAdjPct })}
-      />
-      <AdjustmentSlider
-        label="Mid"
-        partName="clip"
-        valuePct={profile.midAdjPct}
-        onPreview={(midAdjPct) => onPreview({ midAdjPct })}
-        onCommit={(midAdjPct) => onCommit({ midAdjPct })}
-      />
+      <AdjustmentSlider name="highAdjPct" valuePct={profile.highAdjPct} {...handlers} />
+      <AdjustmentSlider name="midAdjPct" valuePct={profile.midAdjPct} {...handlers} />
       <Row justify="space-between">
         <Text variant="caption" color="textMuted">
           Leaner
@@ -40,7 +28,7 @@ export function AdjustmentCard({ calculation, onPreview, onCommit }: AdjustmentC
         <TextButton
           label="Reset"
           isDisabled={profile.highAdjPct === 0 && profile.midAdjPct === 0}
-          onPress={() => onCommit({ highAdjPct: 0, midAdjPct: 0 })}
+          onPress={() => handlers.onCommit({ highAdjPct: 0, midAdjPct: 0 })}
         />
         <Text variant="caption" color="textMuted">
           Richer

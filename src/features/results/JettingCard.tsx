@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { FittedSection } from './FittedSection';
+import { describeAdjustments } from '../../domain/adjustments';
 import type { Calculation } from '../../domain/calculation';
 import { describeClipLimit, describeOwnedJet, describeThinAir } from '../../domain/jettingNotes';
 import type { LeanWarning } from '../../domain/learning';
-import { describeAdjustments } from '../../domain/snapshot';
 import { formatTimePhrase } from '../../domain/time';
 import { Banner } from '../../ui/Banner';
 import { Divider } from '../../ui/Divider';

@@ -1,23 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { AdjustmentCard } from './AdjustmentCard';
 import { BaselineSuggestionCard } from './BaselineSuggestionCard';
 import { ConditionsCard } from './ConditionsCard';
 import { ForecastCard } from './ForecastCard';
 import { JettingCard } from './JettingCard';
-import { MainActions, MoreActions } from './ResultsActions';
+import { MoreActions } from './MoreActions';
+import { ResultDetails } from './ResultDetails';
 import { ResultsHeader } from './ResultsHeader';
 import { SimilarRunsCard } from './SimilarRunsCard';
 import { useAdjustments } from './useAdjustments';
-import { useRuns, useSettings } from '../../container/stateHooks';
+import { useRuns } from '../../container/stateHooks';
 import { useNowMs } from '../../container/useNowMs';
 import type { Calculation } from '../../domain/calculation';
 import { findLeanWarning, selectComparableRuns } from '../../domain/learning';
 import { ScreenLayout } from '../../layouts/ScreenLayout';
-import { AirFiguresCard } from '../../ui/jetting/AirFiguresCard';
-import { FixedPartsCard } from '../../ui/jetting/FixedPartsCard';
-import { IcingBanner } from '../../ui/jetting/IcingBanner';
 
 /** The scroll offset at which the main jet on the card is no longer readable. */
 const JET_HIDDEN_OFFSET = 100;
@@ -25,18 +22,19 @@ const JET_HIDDEN_OFFSET = 100;
 const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 export function ResultsContent({ savedCalculation }: { savedCalculation: Calculation }): ReactNode {
-  const navigation = useNavigation();
   const nowMs = useNowMs();
-  const { altUnit } = useSettings();
   const runs = useRuns();
   const [isJetHidden, setIsJetHidden] = useState(false);
   const { calculation, previewAdjustments, commitAdjustments } = useAdjustments(savedCalculation);
-  const { kart, conditions, result } = savedCalculation;
-  const comparableRuns = useMemo(() => selectComparableRuns(runs, kart), [runs, kart]);
+  const comparableRuns = useMemo(
+    () => selectComparableRuns(runs, savedCalculation.kart),
+    [runs, savedCalculation.kart],
+  );
 
-  const arePartsConfirmed = kart.profile.confirmedParts !== null || kart.homologation.isVerified;
-  const openHomologation = (): void =>
-    navigation.navigate('EngineSetup', { profileId: kart.profile.id, screen: 'Homologation', initial: false });
+  // The jet renders within the frame of an edit. The cards that take these values follow right after it.
+  const deferredCalculation = useDeferredValue(calculation);
+  const deferredSavedCalculation = useDeferredValue(savedCalculation);
+  const deferredRuns = useDeferredValue(comparableRuns);
 
   return (
     <ScreenLayout
@@ -45,15 +43,12 @@ export function ResultsContent({ savedCalculation }: { savedCalculation: Calcula
       onScroll={({ nativeEvent }) => setIsJetHidden(nativeEvent.contentOffset.y > JET_HIDDEN_OFFSET)}
     >
       <JettingCard calculation={calculation} leanWarning={findLeanWarning(comparableRuns, calculation)} nowMs={nowMs} />
-      <ConditionsCard conditions={conditions} nowMs={nowMs} />
-      <IcingBanner icing={result.icing} onPress={() => navigation.navigate('Conditions')} />
-      <MainActions calculation={savedCalculation} />
-      <AirFiguresCard air={result} altUnit={altUnit} />
-      <FixedPartsCard parts={result} onCheckSheet={arePartsConfirmed ? undefined : openHomologation} />
+      <ConditionsCard conditions={calculation.conditions} nowMs={nowMs} />
+      <ResultDetails calculation={deferredSavedCalculation} />
       <AdjustmentCard calculation={calculation} onPreview={previewAdjustments} onCommit={commitAdjustments} />
-      <ForecastCard calculation={calculation} nowMs={nowMs} />
-      <BaselineSuggestionCard calculation={savedCalculation} runs={comparableRuns} />
-      <SimilarRunsCard calculation={savedCalculation} runs={comparableRuns} nowMs={nowMs} />
+      <ForecastCard calculation={deferredCalculation} nowMs={nowMs} />
+      <BaselineSuggestionCard calculation={deferredSavedCalculation} runs={deferredRuns} />
+      <SimilarRunsCard calculation={deferredSavedCalculation} runs={deferredRuns} nowMs={nowMs} />
       <MoreActions />
     </ScreenLayout>
   );

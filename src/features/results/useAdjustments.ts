@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { resolveKart } from '../../catalog/resolveKart';
 import { useContainer } from '../../container/ContainerContext';
+import type { Adjustments } from '../../domain/adjustments';
 import { type Calculation, createCalculation } from '../../domain/calculation';
-import type { Adjustments } from '../../domain/snapshot';
 
 interface AdjustedCalculation {
   calculation: Calculation;
@@ -21,10 +21,14 @@ export function useAdjustments(savedCalculation: Calculation): AdjustedCalculati
     return preview ? createCalculation(resolveKart({ ...kart.profile, ...preview }), conditions) : savedCalculation;
   }, [savedCalculation, preview]);
 
-  function commitAdjustments(adjustments: Adjustments): void {
-    void profiles.updateRecord(savedCalculation.kart.profile.id, adjustments);
-    setPreview(null);
-  }
+  const profileId = savedCalculation.kart.profile.id;
+  const commitAdjustments = useCallback(
+    (adjustments: Adjustments) => {
+      void profiles.updateRecord(profileId, adjustments);
+      setPreview(null);
+    },
+    [profiles, profileId],
+  );
 
   return { calculation, previewAdjustments: setPreview, commitAdjustments };
 }

@@ -1,9 +1,10 @@
+import { describeAdjustments } from '../../domain/adjustments';
 import type { Calculation } from '../../domain/calculation';
 import { formatReading } from '../../domain/conditions';
 import { formatFixedParts } from '../../domain/engine';
 import { describeKart } from '../../domain/kart';
-import { describeAdjustments } from '../../domain/snapshot';
-import { formatDensity, METRIC_UNITS } from '../../domain/units';
+import { formatBaseline } from '../../domain/profile';
+import { METRIC_UNITS } from '../../domain/units';
 
 /** The technical part of a problem report. It has no position, track or kart name. */
 export function formatReportDetails(appVersion: string, calculation: Calculation | null): string {
@@ -16,7 +17,7 @@ export function formatReportDetails(appVersion: string, calculation: Calculation
     versionLine,
     `Engine: ${describeKart(kart)} · ${kart.homologation.code}`,
     `Parts: ${formatFixedParts(result)}`,
-    `Baseline: ${baseline ? `${baseline.mainJet}, clip ${baseline.clip} at ${formatDensity(baseline.densityKgM3)}` : 'none'}`,
+    `Baseline: ${baseline ? formatBaseline(baseline) : 'none'}`,
     describeAdjustments(kart.profile) ?? 'No adjustment',
     `Air: ${formatReading(conditions, METRIC_UNITS)}`,
     `Result: main jet ${result.mainJet}, clip ${result.clip}`,

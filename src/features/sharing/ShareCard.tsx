@@ -1,10 +1,11 @@
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
+import { describeAdjustments } from '../../domain/adjustments';
 import { formatReading } from '../../domain/conditions';
 import { formatFixedParts } from '../../domain/engine';
 import { joinDetails } from '../../domain/numberFormat';
-import { describeAdjustments, type SnapshotContent } from '../../domain/snapshot';
+import { type SnapshotContent } from '../../domain/snapshot';
 import { formatDateAndTime } from '../../domain/time';
 import { formatDensity, type UnitPreferences } from '../../domain/units';
 import { Column, Row } from '../../ui/Flex';

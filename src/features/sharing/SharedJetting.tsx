@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useSettings } from '../../container/stateHooks';
+import { describeAdjustments } from '../../domain/adjustments';
 import { formatReading } from '../../domain/conditions';
 import { joinDetails } from '../../domain/numberFormat';
-import { describeAdjustments, SHARED_JETTING_CAUTION, type SnapshotContent } from '../../domain/snapshot';
+import { SHARED_JETTING_CAUTION, type SnapshotContent } from '../../domain/snapshot';
 import { formatDateAndTime } from '../../domain/time';
 import { AirFiguresCard } from '../../ui/jetting/AirFiguresCard';
 import { FixedPartsCard } from '../../ui/jetting/FixedPartsCard';

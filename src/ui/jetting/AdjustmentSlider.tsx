@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
-import { type ReactNode, use, useRef } from 'react';
+import { memo, type ReactNode, use, useRef } from 'react';
 
+import type { Adjustments } from '../../domain/adjustments';
 import { ADJUSTMENT_RANGE_PCT, clampToRange } from '../../domain/limits';
 import { formatSignedPct } from '../../domain/numberFormat';
 import { Column, Row } from '../Flex';
@@ -12,24 +13,34 @@ import { MIN_TARGET_SIZE, useColors } from '../theme';
 /** The slider's scale is the percentage of the unadjusted value, because the library treats a value of 0 as unset. */
 const NEUTRAL_POSITION = 100;
 
+const TEXTS_BY_NAME = {
+  highAdjPct: { label: 'High', partName: 'main jet' },
+  midAdjPct: { label: 'Mid', partName: 'clip' },
+};
+
 interface AdjustmentSliderProps {
-  label: string;
-  partName: string;
+  name: keyof Adjustments;
   valuePct: number;
   /** Called for each step of a drag. */
-  onPreview: (valuePct: number) => void;
+  onPreview: (adjustments: Adjustments) => void;
   /** Called on release, and for a change without a drag. */
-  onCommit: (valuePct: number) => void;
+  onCommit: (adjustments: Adjustments) => void;
 }
 
 function toAdjustmentPct(position: number): number {
   return clampToRange(Math.round(position) - NEUTRAL_POSITION, ADJUSTMENT_RANGE_PCT);
 }
 
-export function AdjustmentSlider({ label, partName, valuePct, onPreview, onCommit }: AdjustmentSliderProps): ReactNode {
+export const AdjustmentSlider = memo(function AdjustmentSlider({
+  name,
+  valuePct,
+  onPreview,
+  onCommit,
+}: AdjustmentSliderProps): ReactNode {
   const colors = useColors();
   const playHaptic = use(HapticContext);
   const isDraggingRef = useRef(false);
+  const { label, partName } = TEXTS_BY_NAME[name];
   const valueText = formatSignedPct(valuePct, 0);
 
   return (
@@ -44,7 +55,7 @@ export function AdjustmentSlider({ label, partName, valuePct, onPreview, onCommi
         quantityName={`${label.toLowerCase()} adjustment`}
         value={valuePct}
         range={ADJUSTMENT_RANGE_PCT}
-        onChange={onCommit}
+        onChange={(value) => onCommit({ [name]: value })}
       >
         <Slider
           aria-label={`${label} adjustment`}
@@ -60,12 +71,12 @@ export function AdjustmentSlider({ label, partName, valuePct, onPreview, onCommi
           onValueChange={(position) => {
             if (toAdjustmentPct(position) === valuePct) return;
             playHaptic();
-            if (isDraggingRef.current) onPreview(toAdjustmentPct(position));
-            else onCommit(toAdjustmentPct(position));
+            if (isDraggingRef.current) onPreview({ [name]: toAdjustmentPct(position) });
+            else onCommit({ [name]: toAdjustmentPct(position) });
           }}
           onSlidingComplete={(position) => {
             isDraggingRef.current = false;
-            onCommit(toAdjustmentPct(position));
+            onCommit({ [name]: toAdjustmentPct(position) });
           }}
           minimumTrackTintColor={colors.border}
           maximumTrackTintColor={colors.border}
@@ -76,4 +87,4 @@ export function AdjustmentSlider({ label, partName, valuePct, onPreview, onCommi
       </Stepper>
     </Column>
   );
-}
+});

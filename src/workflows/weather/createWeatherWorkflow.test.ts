@@ -93,6 +93,15 @@ describe('an automatic refresh', () => {
     expect(getWeather(app).conditions.source).toBe('manual');
   });
 
+  it('fails silently while it would update only the forecast', async () => {
+    const app = await launchAt(undefined, { conditions: createSampleConditions({ source: 'manual' }) });
+    app.services.weather.isFailing = true;
+
+    await reopenAfter(app, HOUR_MS);
+
+    expect(app.stores.runtime.getState().weatherFetch).toEqual({ kind: 'idle' });
+  });
+
   it('never asks for location permission', async () => {
     const app = await launchContainer({ conditions: createSampleConditions({ trackId: null }) });
 

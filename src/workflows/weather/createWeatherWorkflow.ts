@@ -36,7 +36,10 @@ export function createWeatherWorkflow(context: WorkflowContext): WeatherWorkflow
     stores.runtime.setState({ weatherFetch });
   }
 
-  function reportFailure(): void {
+  function reportFailure(trigger: RefreshTrigger): void {
+    // The user has already entered the values by hand, and did not ask for this fetch.
+    if (getProtectedReading(context, trigger)) return setStatus({ kind: 'idle' });
+
     const failure: WeatherFetchStatus = { kind: 'failed', canRetry: false };
     setStatus(failure);
     services.clock.startTimer(() => {
@@ -81,7 +84,7 @@ export function createWeatherWorkflow(context: WorkflowContext): WeatherWorkflow
       const report = await fetchReport(site);
       if (isCurrent()) storeReport(report, site, trigger);
     } catch {
-      if (isCurrent()) reportFailure();
+      if (isCurrent()) reportFailure(trigger);
     }
   }
 

@@ -37,7 +37,7 @@ export async function findFetchSite(context: WorkflowContext, trigger: RefreshTr
   const track = findTrack(chosenTrack?.trackId);
   if (track && isTrackChoiceRecent(chosenTrack, services.clock.getNowMs())) return getTrackSite(track, conditions);
 
-  if (trigger === 'user' && !track) await services.location.requestPermission();
+  if (trigger === 'user') await services.location.requestPermission();
   const device = await locateDevice(context);
   if (trigger === 'user' && device) suggestTrack(context, device);
   return resolveSite(device, track, conditions);
