@@ -24,7 +24,8 @@ async function main(): Promise<void> {
   await server.register(staticFiles, {
     root: path.join(__dirname, '../dist'),
     // react-native-web injects inline styles.
-    setHeaders: (response) => response.setHeader('content-security-policy', "default-src 'self' 'unsafe-inline' data:"),
+    setHeaders: (response) =>
+      void response.setHeader('content-security-policy', "default-src 'self' 'unsafe-inline' data:"),
   });
   await startServer(server, config);
   console.log(`Dev backend with sample weather: http://localhost:${config.port}`);
