@@ -60,7 +60,7 @@ it('boots the production entry point to the stored jet', () => {
 });
 
 it('sends the jet to the watch module', () => {
-  expect(JSON.parse(requireNativeModule('PitjetWatch').sendWatchState.mock.lastCall[0]).mainJet).toBe('140');
+  expect(JSON.parse(requireNativeModule('PitjetWatch').sendWatchState.mock.lastCall[0])[0].payload.mainJet).toBe('140');
 });
 
 it('shows the account state of the CloudKit module', async () => {

@@ -7,7 +7,7 @@ import { FakeNotifications } from './FakeNotifications';
 import { FakeSnapshotApi } from './FakeSnapshotApi';
 import { FakeStorage } from './FakeStorage';
 import { FakeWeatherSource } from './FakeWeatherSource';
-import { FakeBackgroundTask, FakeDisplay, FakeFeedback, FakeSharing, FakeWatch, FakeWidgets } from './recorders';
+import { FakeBackgroundTask, FakeDisplay, FakeFeedback, FakeSharing, FakeTimelineReceiver } from './recorders';
 import type { Services } from '../../src/services/Services';
 
 /** Saturday 10 October 2026, 10:18 local time. */
@@ -28,9 +28,9 @@ export interface FakeServices extends Services {
   sharing: FakeSharing;
   snapshots: FakeSnapshotApi;
   storage: FakeStorage;
-  watch: FakeWatch;
+  watch: FakeTimelineReceiver;
   weather: FakeWeatherSource;
-  widgets: FakeWidgets;
+  widgets: FakeTimelineReceiver;
 }
 
 /** Shared by all instances, so that ids are unique across fake devices. */
@@ -58,8 +58,8 @@ export function createFakeServices(nowMs = SAMPLE_NOW_MS): FakeServices {
     sharing: new FakeSharing(),
     snapshots: new FakeSnapshotApi(),
     storage: new FakeStorage(),
-    watch: new FakeWatch(),
+    watch: new FakeTimelineReceiver(),
     weather: new FakeWeatherSource(clock),
-    widgets: new FakeWidgets(),
+    widgets: new FakeTimelineReceiver(),
   };
 }

@@ -1,4 +1,4 @@
-import type { GlancePayload, GlanceTimelineEntry } from '../../src/contracts/glancePayload';
+import type { GlanceTimelineEntry } from '../../src/contracts/glancePayload';
 import type { ThemePreference } from '../../src/domain/settings';
 import type { BackgroundTask } from '../../src/services/background/BackgroundTask';
 import type { Display } from '../../src/services/display/Display';
@@ -72,15 +72,7 @@ export class FakeSharing implements Sharing {
   }
 }
 
-export class FakeWatch implements Watch {
-  payload: GlancePayload | null = null;
-
-  async sendPayload(payload: GlancePayload): Promise<void> {
-    this.payload = payload;
-  }
-}
-
-export class FakeWidgets implements Widgets {
+export class FakeTimelineReceiver implements Widgets, Watch {
   timeline: GlanceTimelineEntry[] = [];
 
   async replaceTimeline(entries: GlanceTimelineEntry[]): Promise<void> {

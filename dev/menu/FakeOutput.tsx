@@ -24,10 +24,9 @@ export function FakeOutput({ fakes }: { fakes: FakeServices }): ReactNode {
     'Delivered notifications': fakes.notifications.listDelivered().map(describeNotification),
     'Pending notifications': fakes.notifications.listPending().map(describeNotification),
     'Live Activity': fakes.liveActivities.listRunning().map(({ payload }) => describePayload(payload)),
-    'Widget timeline': fakes.widgets.timeline.map(
+    'Widget and watch timeline': fakes.widgets.timeline.map(
       ({ timeMs, payload }) => `${formatClockTime(timeMs)} · ${describePayload(payload)}`,
     ),
-    Watch: fakes.watch.payload ? [describePayload(fakes.watch.payload)] : [],
   };
   return Object.entries(linesBySurface).map(([surface, lines]) => (
     <Fragment key={surface}>

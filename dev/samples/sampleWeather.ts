@@ -31,7 +31,7 @@ export function createSampleWeather(
     altitudeM: query.altitudeM ?? DEFAULT_ALTITUDE_M,
     fetchedAt: toIsoTime(hourStartMs),
     source: 'Sample data',
-    station: { id: 'SAMPLE', distanceKm: 14 },
+    station: { id: 'DEMO', distanceKm: 14 },
     hourly: hourTimesMs.map((timeMs) => ({ time: toIsoTime(timeMs), ...model(timeMs) })),
   };
 }

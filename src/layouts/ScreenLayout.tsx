@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,8 @@ interface ScreenLayoutProps extends Pick<
   footer?: ReactNode;
   /** Set when `children` is a virtualized list, which scrolls by itself. */
   hasOwnScrolling?: boolean;
+  /** Keeps the focused field above the keyboard. Off otherwise, because iOS would also scroll a covered screen. */
+  hasTextFields?: boolean;
   children: ReactNode;
 }
 
@@ -23,23 +26,28 @@ export function ScreenLayout({
   header,
   footer,
   hasOwnScrolling,
+  hasTextFields,
   children,
   ...scrollProps
 }: ScreenLayoutProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // Undefined in the error boundary, which is outside the navigator.
+  const navigation = use(NavigationContext);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const contentBottomInset = footer || isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={{ flex: 1, paddingTop: Math.max(insets.top, SPACING.gap), backgroundColor: colors.background }}>
+    <View
+      onAccessibilityEscape={() => navigation?.canGoBack() && navigation.goBack()}
+      style={{ flex: 1, paddingTop: Math.max(insets.top, SPACING.gap), backgroundColor: colors.background }}
+    >
       <View style={[CONTENT_STYLE, { paddingBottom: 8 }]}>{header}</View>
       {hasOwnScrolling ? (
         <View style={[CONTENT_STYLE, { flex: 1 }]}>{children}</View>
       ) : (
         <ScrollView
-          // iOS insets the content by the keyboard and scrolls the focused field into view.
-          automaticallyAdjustKeyboardInsets
+          automaticallyAdjustKeyboardInsets={hasTextFields}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}

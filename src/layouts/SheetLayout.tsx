@@ -6,7 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_STYLE } from './contentStyle';
@@ -21,20 +21,28 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.65} />;
 }
 
-function SheetHeader({ title }: { title: string }): ReactNode {
+interface SheetProps {
+  title: string;
+  children: ReactNode;
+}
+
+function SheetContent({ title, children }: SheetProps): ReactNode {
   const sheet = useBottomSheet();
   return (
-    <Row justify="space-between">
-      <Text variant="subtitle" role="heading">
-        {title}
-      </Text>
-      <IconButton icon="close" label="Close" onPress={() => sheet.close()} />
-    </Row>
+    <View collapsable={false} onAccessibilityEscape={() => sheet.close()} style={{ gap: SPACING.gap }}>
+      <Row justify="space-between">
+        <Text variant="subtitle" role="heading">
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={() => sheet.close()} />
+      </Row>
+      {children}
+    </View>
   );
 }
 
 /** A bottom sheet as tall as its content, for a transparent route. Closing it leaves the route. */
-export function SheetLayout({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function SheetLayout(props: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -62,8 +70,7 @@ export function SheetLayout({ title, children }: { title: string; children: Reac
       <BottomSheetScrollView
         contentContainerStyle={{ ...CONTENT_STYLE, paddingBottom: Math.max(insets.bottom, SPACING.screen) }}
       >
-        <SheetHeader title={title} />
-        {children}
+        <SheetContent {...props} />
       </BottomSheetScrollView>
     </BottomSheet>
   );

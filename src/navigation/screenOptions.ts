@@ -1,6 +1,11 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
 
-export const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+/** Without an explicit `presentation`, a screen that replaces a sheet opens as a modal. */
+export const STACK_OPTIONS: StackNavigationOptions = {
+  presentation: 'card',
+  headerShown: false,
+  cardStyle: { flex: 1 },
+};
 
 /** `SheetLayout` draws its own backdrop and animation. */
 export const SHEET_OPTIONS: StackNavigationOptions = {

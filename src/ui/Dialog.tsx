@@ -33,12 +33,12 @@ function Dialog({ title, message, actions, onClose }: DialogContent & { onClose:
   const colors = useColors();
   return (
     <ScrollView
-      aria-modal
+      accessibilityViewIsModal
       alwaysBounceVertical={false}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       contentContainerStyle={styles.backdrop}
     >
-      <View role="alertdialog" style={[styles.dialog, { backgroundColor: colors.surface }]}>
+      <View role="alertdialog" style={[styles.dialog, { borderColor: colors.border, backgroundColor: colors.surface }]}>
         <Column gap={6}>
           <Text variant="subtitle" role="heading">
             {title}
@@ -89,5 +89,5 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 const styles = StyleSheet.create({
   content: { flex: 1 },
   backdrop: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 24, paddingVertical: 64 },
-  dialog: { width: '100%', maxWidth: 380, gap: 18, padding: 20, borderRadius: RADIUS.plate },
+  dialog: { width: '100%', maxWidth: 380, gap: 18, padding: 20, borderWidth: 1, borderRadius: RADIUS.plate },
 });

@@ -50,7 +50,7 @@ export function ListRow({
       {children}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, styles.wrapping]}>{content}</View>;
 
   const isChoice = isSelected !== undefined;
   return (
@@ -70,12 +70,15 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, minHeight: 52, paddingVertical: 9 },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 100,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
   },
+  wrapping: { flexWrap: 'wrap' },
   titles: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export const Text = memo(function Text({
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : getMaxFontScale(variantStyle.fontSize)}
       numberOfLines={isCompact ? 1 : undefined}
       adjustsFontSizeToFit={isCompact}
-      minimumFontScale={0.7}
+
       style={[
         variantStyle,
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -18,19 +18,25 @@ import type { GlancePayload } from '../contracts/glancePayload';
  * The widget extension evaluates this function's source on its own, so it can use no module constant or shared
  * function. The gallery placeholder passes an empty `payload`.
  */
-export function JetWidget(payload: Partial<GlancePayload>, environment: WidgetEnvironment): JSX.Element {
+export function JetWidget(
+  payload: Partial<GlancePayload>,
+  environment: WidgetEnvironment & { showsContainerBackground?: boolean },
+): JSX.Element {
   'widget';
   const family = environment.widgetFamily;
   const isStale = Boolean(payload.mainJet) && environment.date.getTime() >= (payload.staleAtMs ?? 0);
-  const hasFullColor =
-    !family.startsWith('accessory') && (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
-  const plateColor = isStale ? '#585D66' : '#FFD21E';
-  const textColor = hasFullColor && !isStale ? '#14161A' : '#FFFFFF';
+  // StandBy and tinted home screens remove the background, and iOS 16, which has no content margins, never draws it.
+  const hasPlate =
+    !family.startsWith('accessory') &&
+    environment.widgetRenderingMode === 'fullColor' &&
+    environment.showsContainerBackground !== false &&
+    environment.widgetContentMargins !== undefined;
+  const plate = isStale ? { background: '#585D66', text: '#FFFFFF' } : { background: '#FFD21E', text: '#14161A' };
   const rootModifiers = [
-    foregroundStyle(textColor),
-    containerBackground(hasFullColor ? plateColor : '#00000000', 'widget'),
+    containerBackground(hasPlate ? plate.background : '#00000000', 'widget'),
     widgetURL(payload.url ?? 'pitjet://results/'),
   ];
+  if (hasPlate) rootModifiers.push(foregroundStyle(plate.text));
 
   function createTextModifiers(size: number, weight: 'medium' | 'bold'): ReturnType<typeof font>[] {
     return [font({ size, weight, design: 'rounded' }), monospacedDigit(), lineLimit(1), minimumScaleFactor(0.6)];

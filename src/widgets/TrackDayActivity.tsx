@@ -64,7 +64,7 @@ export function TrackDayActivity(payload: GlancePayload, environment: LiveActivi
   );
   const statusLine = isStale
     ? renderText(payload.staleLabel, 14, colors.warning)
-    : renderText(payload.nextChange || '', 14, colors.muted);
+    : renderText([payload.isForecast && 'Forecast', payload.nextChange].filter(Boolean).join(' · '), 14, colors.muted);
 
   return {
     banner: (

@@ -84,6 +84,23 @@ describe.each([
   });
 });
 
+it.each([
+  ['the home screen', true],
+  ['StandBy', false],
+])('sets the dark text colour only with its plate, in %s', (_, showsContainerBackground) => {
+  const environment = {
+    widgetFamily: 'systemSmall',
+    timestamp: 2000,
+    widgetRenderingMode: 'fullColor',
+    widgetContentMargins: {},
+    showsContainerBackground,
+  };
+
+  const { modifiers } = renderLayout('JetWidget', PAYLOAD, environment).props;
+
+  expect(modifiers.some(({ $type }) => $type === 'foregroundStyle')).toBe(showsContainerBackground);
+});
+
 describe.each([
   ['banner', ['140', 'Clip 3', AGE, TIME, 'Kart 27 · Lonato', 'Next: 139 at 12:00']],
   ['bannerSmall', ['140', 'Clip 3', 'Kart 27', AGE]],

@@ -38,6 +38,7 @@ export function ConditionsScreen(): ReactNode {
   return (
     <FormProvider {...form}>
       <ScreenLayout
+        hasTextFields
         header={<BackHeader title="Conditions" />}
         footer={<Button label="Show jetting" onPress={submitForm} />}
       >

@@ -63,6 +63,7 @@ export function BaselineScreen(): ReactNode {
   return (
     <FormProvider {...form}>
       <ScreenLayout
+        hasTextFields
         header={<BackHeader title="Your baseline" />}
         footer={<Button label="Use this baseline" onPress={submitForm} />}
       >

@@ -55,6 +55,7 @@ export function CustomFuelScreen(): ReactNode {
   return (
     <FormProvider {...form}>
       <ScreenLayout
+        hasTextFields
         header={<BackHeader title="Custom fuel" />}
         footer={<Button label="Use this fuel" onPress={() => void form.handleSubmit(saveFuel)()} />}
       >

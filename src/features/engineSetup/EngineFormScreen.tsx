@@ -36,6 +36,7 @@ export function EngineFormScreen(): ReactNode {
   return (
     <FormProvider {...form}>
       <ScreenLayout
+        hasTextFields
         header={
           <BackHeader title="Engine setup">
             {isFirstEngine && (

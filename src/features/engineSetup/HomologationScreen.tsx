@@ -40,6 +40,7 @@ export function HomologationScreen(): ReactNode {
   return (
     <FormProvider {...form}>
       <ScreenLayout
+        hasTextFields
         header={<BackHeader title="Homologation" />}
         footer={
           <Button label="These match my sheet" icon="check" onPress={() => void form.handleSubmit(saveParts)()} />

@@ -78,7 +78,7 @@ export function FuelMixScreen(): ReactNode {
   }
 
   return (
-    <ScreenLayout header={<TabHeader title="Fuel mix" />}>
+    <ScreenLayout hasTextFields header={<TabHeader title="Fuel mix" />}>
       <SegmentedControl
         accessibilityLabel="Calculate"
         options={UNKNOWN_OPTIONS}

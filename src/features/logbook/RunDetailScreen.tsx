@@ -52,6 +52,7 @@ function RunDetail({ run }: { run: Run }): ReactNode {
 
   return (
     <ScreenLayout
+      hasTextFields
       header={
         <BackHeader title={formatDayAndTime(run.createdAt, nowMs)}>
           <IconButton

@@ -33,8 +33,8 @@ export function JettingCard({ calculation, leanWarning, nowMs }: JettingCardProp
           isProminent
           tone="danger"
           icon="warning"
-          title="This jet may run lean. Go larger"
-          message={`Your ${leanWarning.run.fittedMainJet} ran lean ${formatTimePhrase(leanWarning.run.createdAt, nowMs)}, which is a ${leanWarning.convertedMainJet} in this air.`}
+          title="This jet may run lean"
+          message={`Your ${leanWarning.run.fittedMainJet} ran lean ${formatTimePhrase(leanWarning.run.createdAt, nowMs)}, which is a ${leanWarning.convertedMainJet} in this air. Fit a larger one.`}
           onPress={() => navigation.navigate('RunDetail', { runId: leanWarning.run.id })}
         />
       )}

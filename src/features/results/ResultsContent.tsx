@@ -18,8 +18,6 @@ import { ScreenLayout } from '../../layouts/ScreenLayout';
 
 /** The scroll offset at which the main jet on the card is no longer readable. */
 const JET_HIDDEN_OFFSET = 100;
-/** A note that appears on the jetting card must not move the slider under the user's finger. */
-const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 export function ResultsContent({ savedCalculation }: { savedCalculation: Calculation }): ReactNode {
   const nowMs = useNowMs();
@@ -39,7 +37,8 @@ export function ResultsContent({ savedCalculation }: { savedCalculation: Calcula
   return (
     <ScreenLayout
       header={<ResultsHeader calculation={calculation} nowMs={nowMs} shouldShowJet={isJetHidden} />}
-      maintainVisibleContentPosition={SCROLL_ANCHOR}
+      // A note that appears on the jetting card must not move the slider under the user's finger.
+      maintainVisibleContentPosition={{ minIndexForVisible: isJetHidden ? 1 : 0 }}
       onScroll={({ nativeEvent }) => setIsJetHidden(nativeEvent.contentOffset.y > JET_HIDDEN_OFFSET)}
     >
       <JettingCard calculation={calculation} leanWarning={findLeanWarning(comparableRuns, calculation)} nowMs={nowMs} />

@@ -41,6 +41,7 @@ export function ReportProblemScreen(): ReactNode {
 
   return (
     <ScreenLayout
+      hasTextFields
       header={<BackHeader title="Report a problem" />}
       footer={
         <Button

@@ -8,9 +8,9 @@ jest.mock('expo-sensors', () => ({
 }));
 jest.useFakeTimers();
 
-async function readPressure(samplesHpa, granted = true) {
+async function readPressure(samplesHpa, status = 'granted') {
   Barometer.removeAllListeners.mockClear();
-  Pedometer.requestPermissionsAsync.mockResolvedValue({ granted });
+  Pedometer.requestPermissionsAsync.mockResolvedValue({ status });
   Barometer.addListener.mockImplementation((listener) => samplesHpa.forEach((pressure) => listener({ pressure })));
   const reading = createDeviceBarometer().readPressure();
   await jest.advanceTimersByTimeAsync(10_000);
@@ -22,7 +22,7 @@ it('returns the median of three samples', async () => {
 });
 
 it('reports a denied Motion permission', async () => {
-  expect(await readPressure([], false)).toEqual({ kind: 'denied' });
+  expect(await readPressure([], 'denied')).toEqual({ kind: 'denied' });
 });
 
 it('stops the sensor and reports it as unavailable after the timeout', async () => {

@@ -23,7 +23,7 @@ export function createDeviceBarometer(): Barometer {
     async readPressure() {
       if (!(await BarometerSensor.isAvailableAsync())) return { kind: 'unavailable' };
       // The barometer's own permission call always reports granted. The pedometer's asks for Motion access.
-      if (!(await Pedometer.requestPermissionsAsync()).granted) return { kind: 'denied' };
+      if ((await Pedometer.requestPermissionsAsync()).status === 'denied') return { kind: 'denied' };
 
       const samplesHpa = await collectSamplesHpa();
       return samplesHpa

@@ -1,6 +1,6 @@
-import type { GlancePayload } from '../../contracts/glancePayload';
+import type { GlanceTimelineEntry } from '../../contracts/glancePayload';
 
 export interface Watch {
-  /** Replaces the previous payload. iOS delivers it when the watch is next reachable. */
-  sendPayload: (payload: GlancePayload) => Promise<void>;
+  /** iOS delivers the latest timeline when the watch is next reachable. */
+  replaceTimeline: (entries: GlanceTimelineEntry[]) => Promise<void>;
 }

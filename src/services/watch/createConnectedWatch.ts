@@ -4,10 +4,10 @@ import type { Watch } from './Watch';
 
 /** `plugins/modules/pitjet-watch`. */
 interface PitjetWatchModule {
-  sendWatchState: (payloadJson: string) => Promise<void>;
+  sendWatchState: (timelineJson: string) => Promise<void>;
 }
 
 export function createConnectedWatch(): Watch {
   const nativeModule = requireNativeModule<PitjetWatchModule>('PitjetWatch');
-  return { sendPayload: (payload) => nativeModule.sendWatchState(JSON.stringify(payload)) };
+  return { replaceTimeline: (entries) => nativeModule.sendWatchState(JSON.stringify(entries)) };
 }

@@ -88,7 +88,11 @@ export function NumberTile(props: NumberTileProps): ReactNode {
             selectTextOnFocus={text !== MINUS_SIGN}
             value={text}
             onChangeText={onChangeText}
-            onFocus={() => setIsFocused(true)}
+            onFocus={() => {
+              setIsFocused(true);
+              // On iOS, `selectTextOnFocus` applies only when the field is focused from code, not by a tap.
+              if (text !== MINUS_SIGN) inputRef.current?.setSelection?.(0, text.length);
+            }}
             onBlur={() => {
               setIsFocused(false);
               onBlur?.();

@@ -61,6 +61,11 @@ export const AdjustmentSlider = memo(function AdjustmentSlider({
           aria-label={`${label} adjustment`}
           accessibilityLabel={`${label} adjustment`}
           accessibilityValue={{ text: valueText }}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+            onCommit({ [name]: clampToRange(valuePct + step, ADJUSTMENT_RANGE_PCT) });
+          }}
           minimumValue={NEUTRAL_POSITION + ADJUSTMENT_RANGE_PCT.min}
           maximumValue={NEUTRAL_POSITION + ADJUSTMENT_RANGE_PCT.max}
           step={1}

@@ -10,10 +10,13 @@ import { ChangePulse } from './ChangePulse';
 import { NeedleDiagram } from './NeedleDiagram';
 
 const MAX_MAIN_JET_SIZE = 132;
+const MAIN_JET_WIDTH_EM = 1.5;
+/** The margins, the clip and the needle. */
+const RESERVED_WIDTH = 212;
 
 /** The main jet and clip on the yellow plate, above `children`. */
 export function JettingPlate({ mainJet, clip, children }: JetSetting & { children?: ReactNode }): ReactNode {
-  const mainJetSize = Math.min(MAX_MAIN_JET_SIZE, useWindowDimensions().width * 0.31);
+  const mainJetSize = Math.min(MAX_MAIN_JET_SIZE, (useWindowDimensions().width - RESERVED_WIDTH) / MAIN_JET_WIDTH_EM);
   return (
     <Plate>
       <Row align="stretch" justify="space-between" gap={0}>

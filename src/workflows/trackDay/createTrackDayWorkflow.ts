@@ -35,11 +35,12 @@ export function createTrackDayWorkflow(context: WorkflowContext): TrackDayWorkfl
     const trackDay = settleTrackDayState(stores, nowMs);
     const outlook = readOutlook(stores, trackDay, nowMs);
     const payload = outlook ? createGlancePayload(outlook, nowMs) : EMPTY_GLANCE_PAYLOAD;
+    const timeline = outlook ? createGlanceTimeline(outlook, nowMs) : [{ timeMs: nowMs, payload }];
     // A surface that fails must not hold back the others. The next reconcile sends to it again.
     await Promise.allSettled([
       reconcileLiveActivity(context, trackDay, payload),
-      services.widgets.replaceTimeline(outlook ? createGlanceTimeline(outlook, nowMs) : [{ timeMs: nowMs, payload }]),
-      services.watch.sendPayload(payload),
+      services.widgets.replaceTimeline(timeline),
+      services.watch.replaceTimeline(timeline),
       services.backgroundTask.setRegistered(trackDay !== null),
     ]);
   }

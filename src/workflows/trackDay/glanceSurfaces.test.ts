@@ -60,7 +60,7 @@ describe('during a track day', () => {
     app.stores.settings.updateState({ activeProfileId: 'kart-8' });
     await waitForIdle();
 
-    expect(app.services.watch.payload.kartName).toBe('Kart 27');
+    expect(app.services.watch.timeline[0].payload.kartName).toBe('Kart 27');
   });
 
   it('is replaced by a track day for another kart', async () => {
@@ -127,7 +127,7 @@ describe('during a track day', () => {
     await app.stores.profiles.updateRecord('kart-27', { highAdjPct: 10 });
     await waitForIdle();
 
-    expect(app.services.watch.payload.mainJet).toBe('154');
+    expect(app.services.watch.timeline[0].payload.mainJet).toBe('154');
   });
 });
 
