@@ -85,6 +85,12 @@ export const SCENARIOS: Record<string, Scenario> = {
       pressureHpa: 1018,
     }),
   },
+  'rising-density': {
+    createSeed: createRaceDaySeed,
+    elapsedMs: 2 * HOUR_MS,
+    faultNames: ['offline'],
+    weatherModel: (timeMs) => ({ tempC: timeMs > SAMPLE_NOW_MS ? 7 : 17, rhPct: 62, pressureHpa: 1018 }),
+  },
   'lean-warning': { createSeed: createLeanWarningSeed },
   'thin-air': { createSeed: createThinAirSeed },
   'no-engine': { createSeed: () => ({ profiles: [], conditions: null }) },

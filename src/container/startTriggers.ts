@@ -26,9 +26,10 @@ function refreshAutomatically(container: AppContainer): Promise<void> {
 
 /** Runs at launch, on returning to the foreground and on reconnecting. No step waits for another. */
 function refreshAll(container: AppContainer): void {
-  const { conditions } = container.stores.weather.getState();
-  if (conditions && getReadingAgeMs(conditions, container.services.clock.getNowMs()) > REFRESH_INTERVAL_MS)
-    void refreshAutomatically(container);
+  const { conditions, hourly } = container.stores.weather.getState();
+  const nowMs = container.services.clock.getNowMs();
+  const isRefreshDue = conditions && (hourly.length === 0 || getReadingAgeMs(conditions, nowMs) > REFRESH_INTERVAL_MS);
+  if (isRefreshDue) void refreshAutomatically(container);
   void container.stores.persistence.retryFailedWrites();
   void container.reconcileTrackDay();
   void container.syncLogbook();
@@ -104,7 +105,7 @@ export function startTriggers(container: AppContainer): Unsubscribe {
     startTrackDayTimer(container),
     ...[weather, settings, profiles].map((store) => store.subscribe(requestReconcile)),
     runtime.subscribe((state, previous) => {
-      const isNewlySeen = state.userReading === 'seen' && previous.userReading !== 'seen';
+      const isNewlySeen = previous.userReading === 'unseen' && state.userReading !== 'unseen';
       if (isNewlySeen || (state.hasUncomparedFetch && !previous.hasUncomparedFetch)) requestReconcile();
     }),
     // Only the text of scheduled alerts depends on the runs.

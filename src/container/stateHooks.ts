@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useContainer } from './ContainerContext';
 import { resolveKart } from '../catalog/resolveKart';
 import { type Calculation, createCalculation } from '../domain/calculation';
-import { type JetPoint, listJetPoints, selectUpcomingPoints } from '../domain/forecast';
+import { type JetPoint, listJetPoints } from '../domain/forecast';
 import { type EngineProfile, selectActiveProfile } from '../domain/profile';
 import type { Run } from '../domain/run';
 import type { Settings } from '../domain/settings';
@@ -60,8 +60,7 @@ export function useCalculation(profile: EngineProfile | null): Calculation | nul
   );
 }
 
-/** The reading of `calculation`, followed by the forecast hours after `nowMs`. */
-export function useUpcomingJetPoints(calculation: Calculation, nowMs: number): JetPoint[] {
+export function useJetPoints(calculation: Calculation): JetPoint[] {
   const { hourly } = useWeather();
-  return useMemo(() => selectUpcomingPoints(listJetPoints(calculation, hourly), nowMs), [calculation, hourly, nowMs]);
+  return useMemo(() => listJetPoints(calculation, hourly), [calculation, hourly]);
 }

@@ -1,7 +1,5 @@
 import { useContainer } from './ContainerContext';
 import { useRuntimeValue, useWeather } from './stateHooks';
-import { findTrack } from '../catalog/tracks';
-import { isPositionPrecise } from '../domain/track';
 import type { WeatherFetchStatus } from '../stores/runtimeState';
 import type { BannerProps } from '../ui/Banner';
 
@@ -60,12 +58,8 @@ export function useWeatherFetch(): WeatherFetch {
   const { links } = useContainer().services;
   const isOffline = !useRuntimeValue('isConnected');
   const status = useRuntimeValue('weatherFetch');
-  const position = useRuntimeValue('devicePosition');
-  const { conditions, chosenTrack } = useWeather();
+  const { isAltitudeEstimated } = useWeather();
 
-  const hasPoorFix = position !== null && (!isPositionPrecise(position) || position.altitudeM === null);
-  const isAltitudeEstimated =
-    hasPoorFix && conditions?.source === 'forecast' && findTrack(chosenTrack?.trackId) === null;
   const onlineNotice =
     describeStatus(status, () => void links.openSystemSettings()) ?? (isAltitudeEstimated ? IMPRECISE_NOTICE : null);
   return {

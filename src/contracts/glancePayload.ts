@@ -35,7 +35,7 @@ export interface GlanceTimelineEntry {
 export interface GlanceInput {
   calculation: Calculation;
   trackName: string;
-  /** The coming changes, in ascending order of time. */
+  /** The changes from the current hour on, in ascending order of time. */
   changes: readonly JetChange[];
 }
 
@@ -83,7 +83,9 @@ export function limitToTrackDay(payload: GlancePayload, endsAtMs: number): Glanc
 /** One entry for `nowMs`, one for each coming change, and one for the moment that the reading turns stale. */
 export function createGlanceTimeline(input: GlanceInput, nowMs: number): GlanceTimelineEntry[] {
   const { staleAtMs } = createGlancePayload(input, nowMs);
-  const timesMs = new Set([nowMs, Math.max(nowMs, staleAtMs), ...input.changes.map(({ timeMs }) => timeMs)]);
+  const timesMs = new Set(
+    [nowMs, staleAtMs, ...input.changes.map(({ timeMs }) => timeMs)].filter((timeMs) => timeMs >= nowMs),
+  );
   return [...timesMs]
     .sort((first, second) => first - second)
     .map((timeMs) => ({ timeMs, payload: createGlancePayload(input, timeMs) }));

@@ -71,11 +71,15 @@ export function parseAirInput(input: AirInput, units: UnitPreferences): AirReadi
   };
 }
 
-/** Names the first value of a fetched sea-level `reading` that is outside its valid range: "temperature 53 °C". */
+/** Formats the value `name` of `reading` as "temperature 53 °C". */
+export function describeAirValue(reading: AirReading, name: AirFieldName, units: UnitPreferences): string {
+  const field = getAirFields(units)[name];
+  return `${field.label.toLowerCase()} ${joinUnit(formatFieldText(reading[name], field), field.unit.symbol)}`;
+}
+
+/** Describes the first value of a fetched sea-level `reading` that is outside its valid range. */
 export function describeOutOfRangeValue(reading: AirReading, units: UnitPreferences): string | null {
   const fields = getAirFields(units);
   const name = AIR_FIELD_NAMES.find((fieldName) => !isInRange(reading[fieldName], fields[fieldName].range));
-  if (name === undefined) return null;
-  const field = fields[name];
-  return `${field.label.toLowerCase()} ${joinUnit(formatFieldText(reading[name], field), field.unit.symbol)}`;
+  return name === undefined ? null : describeAirValue(reading, name, units);
 }

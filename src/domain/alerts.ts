@@ -38,6 +38,11 @@ export function getReferenceAfterAlert(alert: PlannedAlert): AlertReference {
   return { lastDensity: alert.toDensity, lastDensityAtMs: alert.changeAtMs, densityBeforeAlert: alert.fromDensity };
 }
 
+/** True up to the hour that `reference` is for, unless that hour turns out denser than it was announced. */
+function isAlreadyKnown({ timeMs, densityKgM3 }: JetPoint, { lastDensityAtMs, lastDensity }: AlertReference): boolean {
+  return timeMs < lastDensityAtMs || (timeMs === lastDensityAtMs && densityKgM3 <= lastDensity);
+}
+
 function isAlertDue(point: JetPoint, reference: AlertReference, { parameters, thresholdPct }: AlertPlanInput): boolean {
   const changePct = calculateChangePct(reference.lastDensity, point.densityKgM3);
   if (Math.abs(changePct) >= thresholdPct) return true;
@@ -65,7 +70,7 @@ export function planAlerts(input: AlertPlanInput): PlannedAlert[] {
   let earliestFireAtMs = Math.max(input.nowMs, (input.lastFiredAtMs ?? -Infinity) + MIN_ALERT_INTERVAL_MS);
 
   for (const [index, point] of input.points.entries()) {
-    if (point.timeMs <= reference.lastDensityAtMs || !isAlertDue(point, reference, input)) continue;
+    if (isAlreadyKnown(point, reference) || !isAlertDue(point, reference, input)) continue;
     const fireAtMs = Math.max(point.timeMs - ALERT_LEAD_MS, earliestFireAtMs);
     const next = input.points[index + 1];
     if (next && isSuperseded(point, next, reference, fireAtMs)) continue;

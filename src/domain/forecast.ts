@@ -1,11 +1,14 @@
 import { type AirReading, calculateAirProperties } from './air';
 import type { Calculation } from './calculation';
-import { STALE_AFTER_MS, type TimedReading } from './conditions';
+import type { TimedReading } from './conditions';
 import { calculateJetting, isSameSetting, type JetSetting } from './jetting';
 import { clampToRange, HUMIDITY_RANGE_PCT, type Range } from './limits';
 import { calculateChangePct } from './rounding';
 import { HOUR_MS } from './time';
 import type { ForecastHour } from './weather';
+
+/** The weather change between a reading and the first forecast hour is unknown. An observation can be 2 h old. */
+const MAX_ANCHOR_GAP_MS = { manual: HOUR_MS, forecast: 2 * HOUR_MS };
 
 type ForecastValues = Omit<ForecastHour, 'time'>;
 
@@ -22,13 +25,13 @@ export interface JetChange extends JetPoint {
   densityChangePct: number;
 }
 
-/** Interpolates `hourly` at `timeMs`. Null when `timeMs` is after the forecast or more than 3 h before it. */
-function interpolateForecast(hourly: readonly ForecastHour[], timeMs: number): ForecastValues | null {
+/** Interpolates `hourly` at `timeMs`. Null when `timeMs` is after the forecast or more than `maxGapMs` before it. */
+function interpolateForecast(hourly: readonly ForecastHour[], timeMs: number, maxGapMs: number): ForecastValues | null {
   const nextIndex = hourly.findIndex((hour) => Date.parse(hour.time) >= timeMs);
   const next = hourly[nextIndex];
   const previous = hourly[nextIndex - 1];
   if (!next) return null;
-  if (!previous) return Date.parse(next.time) - timeMs <= STALE_AFTER_MS ? next : null;
+  if (!previous) return Date.parse(next.time) - timeMs <= maxGapMs ? next : null;
 
   const fraction = (timeMs - Date.parse(previous.time)) / (Date.parse(next.time) - Date.parse(previous.time));
   const interpolateValue = (name: keyof ForecastValues): number =>
@@ -75,7 +78,7 @@ export function listJetPoints({ kart, conditions }: Calculation, hourly: readonl
   };
 
   const readingPoint = createPoint(conditions, Date.parse(conditions.fetchedAt));
-  const anchor = interpolateForecast(hourly, readingPoint.timeMs);
+  const anchor = interpolateForecast(hourly, readingPoint.timeMs, MAX_ANCHOR_GAP_MS[conditions.source]);
   if (!anchor) return [readingPoint];
 
   const forecastPoints = hourly
@@ -87,6 +90,19 @@ export function listJetPoints({ kart, conditions }: Calculation, hourly: readonl
 /** Returns the reading's point and the forecast points after `startMs`, up to `endMs`. */
 export function selectUpcomingPoints(points: readonly JetPoint[], startMs: number, endMs = Infinity): JetPoint[] {
   return points.filter(({ timeMs }, index) => index === 0 || (timeMs > startMs && timeMs <= endMs));
+}
+
+/** Like `selectUpcomingPoints`, plus the forecast for the current hour once the reading is over an hour old. */
+export function selectEffectivePoints(points: readonly JetPoint[], nowMs: number, endMs = Infinity): JetPoint[] {
+  const isReadingSuperseded = nowMs - (points[0]?.timeMs ?? nowMs) > HOUR_MS;
+  return selectUpcomingPoints(points, isReadingSuperseded ? nowMs - HOUR_MS : nowMs, endMs);
+}
+
+/** Returns a warning when the forecast for the current hour needs a richer setting than the reading. */
+export function describeRicherForecast(points: readonly JetPoint[], nowMs: number): string | null {
+  const [reading, current] = selectEffectivePoints(points, nowMs, nowMs);
+  if (!reading || !current || (current.mainJet <= reading.mainJet && current.clip <= reading.clip)) return null;
+  return `The forecast now needs ${formatSettingChange(current, reading)}`;
 }
 
 export function listJetChanges(points: readonly JetPoint[]): JetChange[] {

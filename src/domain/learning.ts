@@ -65,15 +65,19 @@ export function suggestBaseline(runs: readonly FittedRun[], calculation: Calcula
   };
 }
 
-/** Finds the newest run that was lean at high on the recommended size or a larger one, unless a later run refutes it. */
-export function findLeanWarning(runs: readonly FittedRun[], calculation: Calculation): LeanWarning | null {
+/** Finds the newest run that was lean at high on `mainJet` or a larger size, unless a later run refutes it. */
+export function findLeanWarning(
+  runs: readonly FittedRun[],
+  calculation: Calculation,
+  mainJet = calculation.result.mainJet,
+): LeanWarning | null {
   let smallestLaterRightJet = Infinity;
   for (const run of runs) {
     const convertedMainJet = roundToStep(convertFittedJet(run, calculation), calculation.kart.parameters.jetStep);
     if (run.ratingHigh === 'right') smallestLaterRightJet = Math.min(smallestLaterRightJet, convertedMainJet);
 
     const isRefuted = smallestLaterRightJet <= convertedMainJet;
-    if (run.ratingHigh === 'lean' && calculation.result.mainJet <= convertedMainJet && !isRefuted) {
+    if (run.ratingHigh === 'lean' && mainJet <= convertedMainJet && !isRefuted) {
       return { run, convertedMainJet };
     }
   }

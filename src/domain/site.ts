@@ -62,7 +62,7 @@ export function getTrackSite(track: Track, conditions: Conditions | null): Site 
   return { ...roundPosition(track), altitudeM, trackId: track.id };
 }
 
-function isDeviceNear(device: DevicePosition, position: Position): boolean {
+export function isDeviceNear(device: DevicePosition, position: Position): boolean {
   return calculateDistanceKm(device, position) <= TRACK_RADIUS_KM + device.accuracyM / 1000;
 }
 

@@ -44,6 +44,8 @@ export interface WeatherState {
   conditions: Conditions | null;
   /** Null for a manual reading, and for one that was fetched at another site. */
   origin: WeatherOrigin | null;
+  /** True when `conditions.altitudeM` is the station's or the forecast model's, because the device had none. */
+  isAltitudeEstimated: boolean;
   /** The forecast for the site of `conditions`, in ascending order of time. */
   hourly: ForecastHour[];
   /** Differs from `conditions.trackId` until there is a reading for the chosen track. */

@@ -10,6 +10,7 @@ import type { WeatherReport, WeatherState } from './weather';
 export const EMPTY_WEATHER_STATE: WeatherState = {
   conditions: null,
   origin: null,
+  isAltitudeEstimated: false,
   hourly: [],
   chosenTrack: null,
   declinedTracks: [],
@@ -25,6 +26,7 @@ export function applyReport(state: WeatherState, report: WeatherReport, site: Si
     ...state,
     conditions,
     origin: { source: report.source, station: report.station },
+    isAltitudeEstimated: site.altitudeM === undefined,
     hourly: mergeForecast(hasSameSite ? state.hourly : [], report.hourly, conditions),
     chosenTrack: trackId === null ? null : state.chosenTrack,
   };
@@ -60,14 +62,9 @@ export function applyTrackChoice(state: WeatherState, track: Track | null, nowMs
   if (!conditions || !isReadingNear(conditions, track)) return { ...state, chosenTrack, hourly: [] };
 
   const movedConditions = { ...conditions, ...roundPosition(track), altitudeM: track.altitudeM, trackId: track.id };
-  if (isSameAltitude(conditions.altitudeM, track.altitudeM))
-    return { ...state, chosenTrack, conditions: movedConditions };
-  return {
-    ...state,
-    chosenTrack,
-    hourly: [],
-    conditions: conditions.pressureKind === 'sea' ? movedConditions : conditions,
-  };
+  const movedState = { ...state, chosenTrack, conditions: movedConditions, isAltitudeEstimated: false };
+  if (isSameAltitude(conditions.altitudeM, track.altitudeM)) return movedState;
+  return { ...(conditions.pressureKind === 'sea' ? movedState : state), chosenTrack, hourly: [] };
 }
 
 export interface ConditionsEntry {
@@ -101,6 +98,7 @@ export function applyEntry(
       trackId: track?.id ?? null,
     },
     origin: isManual || (track && !isReadingNear(previous, track)) ? null : state.origin,
+    isAltitudeEstimated: state.isAltitudeEstimated && !track && reading.altitudeM === previous?.altitudeM,
     hourly: hasSameSite ? state.hourly : [],
   };
 }

@@ -22,12 +22,13 @@ import { SharedViewScreen } from '../features/sharing/SharedViewScreen';
 import { ShareSheet } from '../features/sharing/ShareSheet';
 import { useStorageProblemDialogs } from '../features/storageProblems/useStorageProblemDialogs';
 import { TrackModeScreen } from '../features/trackMode/TrackModeScreen';
+import { isOnboarded } from '../stores/selectors';
 import { useColors } from '../ui/theme';
 
 const Stack = createStackNavigator<RootRoutes>();
 
 export function RootNavigator(): ReactNode {
-  const { settings } = useContainer().stores;
+  const { stores } = useContainer();
   const { background } = useColors();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
   const navigationRef = useNavigationContainerRef<RootRoutes>();
@@ -43,10 +44,7 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator
-        initialRouteName={settings.getState().isOnboarded ? 'Tabs' : 'Welcome'}
-        screenOptions={STACK_OPTIONS}
-      >
+      <Stack.Navigator initialRouteName={isOnboarded(stores) ? 'Tabs' : 'Welcome'} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -36,20 +36,22 @@ export function createPersistedStore<State extends AnyObject>(
     };
   }
 
+  function writeState(): Promise<boolean> {
+    return persistence.writeValue(key, store.getState);
+  }
+
   return {
     ...store,
     async loadState() {
-      const parsed = await persistence.readValue(key, parseState).catch(() => null);
-      if (!parsed) return;
-      setState(parsed.value);
-      if (!parsed.isComplete) void persistence.writeValue(key, store.getState);
+      const parsed = await persistence.readValue(key, parseState, writeState).catch(() => null);
+      if (parsed) setState(parsed.value);
     },
     updateState(changes) {
       const state = store.getState();
       if (Object.entries(changes).every(([name, value]) => JSON.stringify(value) === JSON.stringify(state[name])))
         return;
       setState(changes);
-      void persistence.writeValue(key, store.getState);
+      void writeState();
     },
   };
 }

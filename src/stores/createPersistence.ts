@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
+import { str as calculateCrc32 } from 'crc-32';
 import { mixed, number, object } from 'yup';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '../services/clock/Clock';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
 
 const STORAGE_FORMAT_VERSION = 1;
@@ -30,13 +30,19 @@ export interface Persistence {
   listKeys: (prefix: string) => Promise<string[]>;
   /**
    * Resolves to null when `key` is absent, and rejects when the storage fails. `parseData` receives undefined for
-   * malformed JSON or another format version. An incomplete value is copied to a backup key before it is rewritten.
+   * malformed JSON or another format version. An incomplete value is copied to a backup key, and `rewriteValue`
+   * replaces it once the user has been told.
    */
-  readValue: <Value>(key: string, parseData: (data: unknown) => ParsedData<Value>) => Promise<ParsedData<Value> | null>;
+  readValue: <Value>(
+    key: string,
+    parseData: (data: unknown) => ParsedData<Value>,
+    rewriteValue: () => Promise<boolean>,
+  ) => Promise<ParsedData<Value> | null>;
   /** Writes are serialized, and `getData` is called when the write starts. Resolves to false when it fails. */
   writeValue: (key: string, getData: () => unknown) => Promise<boolean>;
   /** Records a write of `key` that could not start, with the function that retries it. */
   reportFailedWrite: (key: string, retryWrite: () => Promise<boolean>) => void;
+  acknowledgeUnreadableKeys: () => Promise<void>;
   retryFailedWrites: () => Promise<void>;
   waitForWrites: () => Promise<void>;
 }
@@ -49,13 +55,15 @@ function unwrapEnvelope(text: string): unknown {
   }
 }
 
-export function createPersistence(storage: KeyValueStorage, clock: Clock): Persistence {
+export function createPersistence(storage: KeyValueStorage): Persistence {
   const problems = createStore<StorageProblems>(() => ({ unreadableKeys: [], unsavedKeys: [] }));
   const writeMutex = new Mutex();
-  const pendingBackups = new Map<string, string>();
+  const keysNeedingBackup = new Set<string>();
+  const rewritesByKey = new Map<string, () => Promise<boolean>>();
   const retriesByKey = new Map<string, () => Promise<boolean>>();
 
   function reportUnreadable(key: string): void {
+    keysNeedingBackup.add(key);
     problems.setState(({ unreadableKeys }) => ({ unreadableKeys: [...new Set([...unreadableKeys, key])] }));
   }
 
@@ -73,17 +81,19 @@ export function createPersistence(storage: KeyValueStorage, clock: Clock): Persi
     }
   }
 
-  async function writeAfterBackup(key: string, data: unknown): Promise<void> {
-    const backupText = pendingBackups.get(key);
-    if (backupText !== undefined) await storage.setItem(`backup:${key}:${clock.getNowMs()}`, backupText);
-    pendingBackups.delete(key);
-    await storage.setItem(key, JSON.stringify({ version: STORAGE_FORMAT_VERSION, data }));
+  async function backUpIfNeeded(key: string): Promise<void> {
+    if (!keysNeedingBackup.has(key)) return;
+    // A value that stays unreadable cannot be copied, and must not block its key for good.
+    const text = await storage.getItem(key).catch(() => null);
+    if (text !== null) await storage.setItem(`backup:${key}:${calculateCrc32(text) >>> 0}`, text);
+    keysNeedingBackup.delete(key);
   }
 
   function writeValue(key: string, getData: () => unknown): Promise<boolean> {
     return writeMutex.runExclusive(async () => {
       try {
-        await writeAfterBackup(key, getData());
+        await backUpIfNeeded(key);
+        await storage.setItem(key, JSON.stringify({ version: STORAGE_FORMAT_VERSION, data: getData() }));
       } catch {
         reportFailedWrite(key, () => writeValue(key, getData));
         return false;
@@ -99,16 +109,24 @@ export function createPersistence(storage: KeyValueStorage, clock: Clock): Persi
     reportFailedWrite,
     listKeys: async (prefix) =>
       (await reportReadFailure(prefix, storage.getAllKeys())).filter((key) => key.startsWith(prefix)),
-    async readValue(key, parseData) {
+    async readValue(key, parseData, rewriteValue) {
       const text = await reportReadFailure(key, storage.getItem(key));
       if (text === null) return null;
 
       const parsed = parseData(unwrapEnvelope(text));
       if (!parsed.isComplete) {
-        pendingBackups.set(key, text);
+        rewritesByKey.set(key, rewriteValue);
         reportUnreadable(key);
+        // After a failure, the next write of `key` repeats the backup first.
+        await writeMutex.runExclusive(() => backUpIfNeeded(key)).catch(() => undefined);
       }
       return parsed;
+    },
+    async acknowledgeUnreadableKeys() {
+      const rewrites = [...rewritesByKey.values()];
+      rewritesByKey.clear();
+      problems.setState({ unreadableKeys: [] });
+      await Promise.all(rewrites.map((rewriteValue) => rewriteValue()));
     },
     async retryFailedWrites() {
       await Promise.all([...retriesByKey.values()].map((retryWrite) => retryWrite()));

@@ -63,13 +63,12 @@ export function createRecordStore<Item extends SyncedRecord>(
   }
 
   async function readPartition(key: string): Promise<boolean> {
-    const parsed = await persistence.readValue(key, parseEntries);
+    const parsed = await persistence.readValue(key, parseEntries, () => writePartition(key));
     if (!parsed) return true;
     for (const entry of parsed.value) {
       const current = index.getEntry(entry.record.id);
       if (!current || compareRecordVersions(entry.record, current.record) > 0) index.putEntry(key, entry);
     }
-    if (!parsed.isComplete) void writePartition(key);
     return parsed.isComplete;
   }
 

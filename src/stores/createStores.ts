@@ -36,7 +36,7 @@ export interface Stores {
 }
 
 export function createStores({ storage, clock, region }: Pick<Services, 'storage' | 'clock' | 'region'>): Stores {
-  const persistence = createPersistence(storage, clock);
+  const persistence = createPersistence(storage);
   return {
     persistence,
     runtime: createStore(() => INITIAL_RUNTIME_STATE),
@@ -85,6 +85,4 @@ export async function loadLaunchState(stores: Stores): Promise<void> {
     profiles.loadRecords(),
     ...[settings, weather, fuelMix, trackDay, syncCursor].map((store) => store.loadState()),
   ]);
-  // Unreadable settings must not send a user with karts back to onboarding.
-  if (profiles.getState().records.length > 0) settings.updateState({ isOnboarded: true });
 }

@@ -65,6 +65,7 @@ export const weatherStateSchema: ObjectSchema<WeatherState> = object({
     .nullable()
     .defined(),
   origin: weatherOriginSchema.nullable().defined(),
+  isAltitudeEstimated: boolean().required(),
   hourly: array(forecastHourSchema.required()).required(),
   chosenTrack: trackDecisionSchema.nullable().defined(),
   declinedTracks: array(trackDecisionSchema.required()).required(),

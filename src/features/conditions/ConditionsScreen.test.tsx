@@ -177,6 +177,28 @@ describe('choosing a track', () => {
     expect(screen.getByText(/measured somewhere else|^Pressure is needed/)).toBeOnTheScreen();
   });
 
+  it('gets the new track’s weather although the user leaves before it arrives', async () => {
+    const app = await openConditions();
+    let sendResponse;
+    app.services.weather.responseDelay = new Promise((resolve) => (sendResponse = resolve));
+    app.services.weather.model = () => ({ tempC: 4, rhPct: 50, pressureHpa: 1018 });
+
+    await chooseBilgoraj();
+    await tapControls('Show jetting');
+    await runAndSettle(sendResponse);
+
+    expect(getConditions(app)).toMatchObject({ tempC: 4, trackId: 'autodrom-bilgoraj' });
+  });
+
+  it('asks before it uses the previous track’s weather offline', async () => {
+    await openConditions({}, 'offline');
+
+    await chooseBilgoraj();
+    await tapControls('Show jetting');
+
+    expect(screen.getByText(/^Your last reading was taken somewhere else/)).toBeOnTheScreen();
+  });
+
   it('lists the nearest tracks first', async () => {
     const { services } = await openConditions(NO_WEATHER);
     services.location.permission = 'granted';
@@ -256,5 +278,30 @@ describe('fetching', () => {
     await tapControls('Fetch weather');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('offline, a week after the last reading', () => {
+  const seed = { conditions: createSampleConditions({ fetchedAt: '2026-10-03T00:00:00.000Z' }) };
+
+  it('asks before one edit makes the other values look fresh', async () => {
+    await openConditions(seed, 'offline');
+
+    await tapControls('Use phone barometer', 'Show jetting');
+
+    expect(screen.getByText(/You have not changed: temperature 17 °C, humidity 62 %\.$/)).toBeOnTheScreen();
+  });
+
+  it('drops the old track when the device is elsewhere', async () => {
+    const services = createFaultyServices('offline');
+    Object.assign(services.location, {
+      permission: 'granted',
+      position: { lat: 41, lon: 12, accuracyM: 30, altitudeM: 20 },
+    });
+    await renderApp(seed, services);
+
+    await tapControls('Edit conditions');
+
+    expect(screen.getByText('Choose your track')).toBeOnTheScreen();
   });
 });

@@ -14,7 +14,7 @@ import { ScreenLayout } from '../../layouts/ScreenLayout';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { AirFields } from '../../ui/form/AirFields';
-import { locateDevice, suggestTrack } from '../../workflows/weather/locateDevice';
+import { reviewChosenTrack } from '../../workflows/weather/locateDevice';
 
 export function ConditionsScreen(): ReactNode {
   const container = useContainer();
@@ -22,11 +22,7 @@ export function ConditionsScreen(): ReactNode {
   const weatherFetch = useWeatherFetch();
   const { form, markEdited, fetchWeather, submitForm } = useConditionsForm();
 
-  // A fetch detects the track. Offline there is no fetch, so opening the screen does.
-  useEffect(() => {
-    if (container.stores.runtime.getState().isConnected) return;
-    void locateDevice(container).then((position) => position && suggestTrack(container, position));
-  }, [container]);
+  useEffect(() => void reviewChosenTrack(container), [container]);
 
   function fillStationPressure(stationPressureHpa: number): void {
     form.setValue('pressureKind', 'station');

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { useCarryOverConfirmation } from './useCarryOverConfirmation';
 import { findTrack } from '../../catalog/tracks';
 import { useContainer } from '../../container/ContainerContext';
 import { useRuntimeValue, useSettings, useWeather } from '../../container/stateHooks';
@@ -39,6 +40,7 @@ export function useConditionsForm(): ConditionsForm {
   const container = useContainer();
   const units = useSettings();
   const confirmPressure = usePressureConfirmation(units);
+  const confirmCarryOver = useCarryOverConfirmation();
   const { conditions, chosenTrack } = useWeather();
   const fetchKind = useRuntimeValue('weatherFetch').kind;
   const track = findTrack(chosenTrack?.trackId);
@@ -79,16 +81,23 @@ export function useConditionsForm(): ConditionsForm {
     navigation.navigate('Tabs', { screen: 'Results' }, { pop: true });
   }
 
+  function confirmAndSave(reading: AirReading): void {
+    const isAboutToBeReplaced =
+      fetchKind === 'loading' && conditions?.source === 'forecast' && editedNames.length === 0;
+    if (isAboutToBeReplaced) saveReading(reading);
+    else confirmCarryOver(editedNames, () => saveReading(reading));
+  }
+
   function checkAndSave(input: AirInput): void {
     // An unedited field keeps its stored value: the text is rounded to the user's unit.
     const typedReading = parseAirInput(input, units);
     const reading = { ...typedReading, ...storedReading, ...pickFields(typedReading, editedNames) };
 
     const isPressureEdited = editedNames.includes('pressureHpa') || editedNames.includes('pressureKind');
-    if (isPressureEdited) return confirmPressure(reading, saveReading);
+    if (isPressureEdited) return confirmPressure(reading, confirmAndSave);
     if (conditions && isStationPressureDisplaced(conditions, track, reading.altitudeM))
       return form.setError('pressureHpa', DISPLACED_PRESSURE_ERROR);
-    saveReading(reading);
+    confirmAndSave(reading);
   }
 
   return {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RATING_FIELDS, RATINGS, type Run } from '../../domain/run';
+import { getRunSetting, RATING_FIELDS, RATINGS, type Run } from '../../domain/run';
 import { RATING_STYLES } from '../../ui/jetting/ratingStyles';
 import { ListCard } from '../../ui/ListCard';
 import { SectionLabel } from '../../ui/SectionLabel';
@@ -12,8 +12,9 @@ const RATING_OPTIONS = RATINGS.map((value) => ({
   selectedColor: RATING_STYLES[value].tone,
 }));
 
-/** Tapping the selected rating again clears it. */
+/** Tapping the selected rating again clears it. A rating is about a jet, so it also records the fitted setting. */
 export function RatingsCard({ run, onChange }: { run: Run; onChange: (changes: Partial<Run>) => void }): ReactNode {
+  const { mainJet: fittedMainJet, clip: fittedClip } = getRunSetting(run);
   return (
     <>
       <SectionLabel>How it ran</SectionLabel>
@@ -24,7 +25,7 @@ export function RatingsCard({ run, onChange }: { run: Run; onChange: (changes: P
             title={label}
             options={RATING_OPTIONS}
             value={run[name]}
-            onChange={(rating) => onChange({ [name]: rating === run[name] ? null : rating })}
+            onChange={(rating) => onChange({ fittedMainJet, fittedClip, [name]: rating === run[name] ? null : rating })}
           />
         ))}
       </ListCard>

@@ -2,9 +2,10 @@ import { memo, type ReactNode } from 'react';
 
 import { useContainer } from '../../container/ContainerContext';
 import type { Calculation } from '../../domain/calculation';
-import { suggestBaseline } from '../../domain/learning';
+import { findLeanWarning, suggestBaseline } from '../../domain/learning';
 import { type Baseline, setBaseline } from '../../domain/profile';
 import type { FittedRun } from '../../domain/run';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
@@ -31,12 +32,21 @@ export const BaselineSuggestionCard = memo(function BaselineSuggestionCard({
   }
 
   const { baseline, runCount } = suggestion;
+  const leanWarning = findLeanWarning(runs, calculation, baseline.mainJet);
   return (
     <Card title={`Your last ${runCount} good runs point to ${baseline.mainJet}`} gap={8}>
       <Text variant="secondary" color="textMuted">
         That is the middle of the jets you rated right at high, converted to today’s air and fuel, while Pitjet now
         calculates {calculation.jetting.calculatedMainJet}.
       </Text>
+      {leanWarning && (
+        <Banner
+          tone="danger"
+          icon="warning"
+          title={`A ${baseline.mainJet} may run lean`}
+          message={`You rated a run lean on what is a ${leanWarning.convertedMainJet} in this air.`}
+        />
+      )}
       <Button
         label={`Use ${baseline.mainJet} as my baseline`}
         icon="baseline"

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
 import { useContainer } from '../../container/ContainerContext';
-import { useActiveTrackDay, useSettings, useUpcomingJetPoints } from '../../container/stateHooks';
+import { useActiveTrackDay, useSettings, useJetPoints } from '../../container/stateHooks';
 import type { Calculation } from '../../domain/calculation';
+import { selectUpcomingPoints } from '../../domain/forecast';
 import { Button } from '../../ui/Button';
 import { HourlyJetCard } from '../../ui/charts/HourlyJetCard';
 import { useShowDialog } from '../../ui/Dialog';
@@ -19,7 +20,7 @@ export const ForecastCard = memo(function ForecastCard({
   const container = useContainer();
   const showDialog = useShowDialog();
   const { tempUnit } = useSettings();
-  const points = useUpcomingJetPoints(calculation, nowMs);
+  const points = selectUpcomingPoints(useJetPoints(calculation), nowMs);
   const trackDay = useActiveTrackDay(nowMs);
   const { profile } = calculation.kart;
 

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { FittedSection } from './FittedSection';
+import { useJetPoints } from '../../container/stateHooks';
 import { describeAdjustments } from '../../domain/adjustments';
 import type { Calculation } from '../../domain/calculation';
+import { describeRicherForecast } from '../../domain/forecast';
 import { describeClipLimit, describeOwnedJet, describeThinAir } from '../../domain/jettingNotes';
 import type { LeanWarning } from '../../domain/learning';
 import { formatTimePhrase } from '../../domain/time';
@@ -24,10 +26,21 @@ interface JettingCardProps {
 export function JettingCard({ calculation, leanWarning, nowMs }: JettingCardProps): ReactNode {
   const navigation = useNavigation();
   const { profile } = calculation.kart;
+  const forecastText = describeRicherForecast(useJetPoints(calculation), nowMs);
   const thinAirText = describeThinAir(calculation);
 
   return (
     <JettingPlate mainJet={calculation.result.mainJet} clip={calculation.result.clip}>
+      {forecastText !== null && (
+        <Banner
+          isProminent
+          tone="danger"
+          icon="warning"
+          title={forecastText}
+          message="The air has got denser since your reading. Update the conditions."
+          onPress={() => navigation.navigate('Conditions')}
+        />
+      )}
       {leanWarning && (
         <Banner
           isProminent
@@ -54,8 +67,13 @@ export function JettingCard({ calculation, leanWarning, nowMs }: JettingCardProp
           />
         </Row>
       )}
-      <Divider color="accentBorder" />
-      <FittedSection calculation={calculation} nowMs={nowMs} />
+      {/* Advice such as "Keep what is fitted" would contradict the forecast warning. */}
+      {forecastText === null && (
+        <>
+          <Divider color="accentBorder" />
+          <FittedSection calculation={calculation} nowMs={nowMs} />
+        </>
+      )}
     </JettingPlate>
   );
 }

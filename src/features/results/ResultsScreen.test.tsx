@@ -181,3 +181,30 @@ it('opens the kart of a tapped alert', async () => {
 
   expect(screen.getByLabelText('Main jet 98')).toBeOnTheScreen();
 });
+
+it('replaces the fitted advice by a warning when the forecast has outrun the reading', async () => {
+  const { services } = await renderApp({ runs: [createSampleRun()] });
+
+  await runAndSettle(() => services.clock.advanceTime(12 * HOUR_MS));
+
+  expect(screen.getByText('The forecast now needs 141')).toBeOnTheScreen();
+  expect(screen.queryByText('Keep what is fitted')).toBeNull();
+});
+
+it('still alerts for the track day’s kart after a refresh on another kart', async () => {
+  const { services } = await renderApp({ profiles: [createSampleProfile(), MINI] });
+  await tapControls('Start track day', 'Results tab', /Switch or edit kart/, /^Mini 8, main jet/);
+  services.weather.model = () => ({ tempC: 10, rhPct: 62, pressureHpa: 1018 });
+
+  await tapControls('Refresh weather');
+
+  expect(services.notifications.listDelivered()).toMatchObject([{ title: 'Kart 27: main jet 142 now' }]);
+});
+
+it('warns of a lean rating on a run that was saved without a fitted jet', async () => {
+  await renderApp();
+
+  await tapControls('Save to logbook', 'High, Lean', 'Back');
+
+  expect(screen.getByText('This jet may run lean')).toBeOnTheScreen();
+});

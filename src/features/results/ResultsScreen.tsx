@@ -14,7 +14,7 @@ export function ResultsScreen(): ReactNode {
   const navigation = useNavigation();
   const profile = useActiveProfile();
   const calculation = useCalculation(profile);
-  useReadingSeen();
+  useReadingSeen(profile?.id);
 
   if (calculation) return <ResultsContent key={calculation.kart.profile.id} savedCalculation={calculation} />;
 

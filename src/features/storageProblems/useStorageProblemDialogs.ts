@@ -28,9 +28,8 @@ export function useStorageProblemDialogs(): void {
     showDialog({
       title: `Could not read part of ${unreadableText}`,
       message: 'That part has been kept aside on this device. Everything else is as you left it.',
-      actions: [{ label: 'OK', variant: 'primary' }],
+      actions: [{ label: 'OK', variant: 'primary', onPress: () => void persistence.acknowledgeUnreadableKeys() }],
     });
-    persistence.problems.setState({ unreadableKeys: [] });
   }, [persistence, showDialog, unreadableText]);
 
   useEffect(() => {

@@ -4,10 +4,10 @@ import { CountdownCard } from './CountdownCard';
 import { JetChangesCard } from './JetChangesCard';
 import { AlertsNotice, LiveActivityNotice, NoForecastNotice } from './TrackDayNotices';
 import { useContainer } from '../../container/ContainerContext';
-import { useSettings, useUpcomingJetPoints } from '../../container/stateHooks';
+import { useSettings, useJetPoints } from '../../container/stateHooks';
 import { useReadingSeen } from '../../container/useReadingSeen';
 import type { Calculation } from '../../domain/calculation';
-import { listJetChanges, selectUpcomingPoints } from '../../domain/forecast';
+import { listJetChanges, selectEffectivePoints, selectUpcomingPoints } from '../../domain/forecast';
 import type { TrackDay } from '../../domain/trackDay';
 import { TabHeader } from '../../layouts/Header';
 import { ScreenLayout } from '../../layouts/ScreenLayout';
@@ -25,9 +25,11 @@ export function ActiveTrackDay({ trackDay, calculation, nowMs }: ActiveTrackDayP
   const { stopTrackDay } = useContainer();
   const showDialog = useShowDialog();
   const { tempUnit } = useSettings();
-  const points = useUpcomingJetPoints(calculation, nowMs);
-  const hasForecast = points.length > 1;
-  useReadingSeen();
+  const points = useJetPoints(calculation);
+  const upcomingPoints = selectUpcomingPoints(points, nowMs);
+  const changes = listJetChanges(selectEffectivePoints(points, nowMs, Date.parse(trackDay.endsAt)));
+  const hasForecast = upcomingPoints.length > 1;
+  useReadingSeen(trackDay.profileId);
 
   function confirmStop(): void {
     showDialog({
@@ -48,8 +50,8 @@ export function ActiveTrackDay({ trackDay, calculation, nowMs }: ActiveTrackDayP
       <LiveActivityNotice trackDay={trackDay} />
       {hasForecast && (
         <>
-          <HourlyJetCard points={points} tempUnit={tempUnit} />
-          <JetChangesCard changes={listJetChanges(selectUpcomingPoints(points, nowMs, Date.parse(trackDay.endsAt)))} />
+          <HourlyJetCard points={upcomingPoints} tempUnit={tempUnit} />
+          <JetChangesCard changes={changes} />
         </>
       )}
       <Button label="Stop track day" variant="destructive" onPress={confirmStop} />

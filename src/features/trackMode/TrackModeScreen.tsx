@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useFullBrightness } from './useFullBrightness';
-import { useActiveProfile, useCalculation, useRuns } from '../../container/stateHooks';
+import { useActiveProfile, useCalculation, useJetPoints, useRuns } from '../../container/stateHooks';
 import { useNowMs } from '../../container/useNowMs';
 import type { Calculation } from '../../domain/calculation';
 import { isReadingStale } from '../../domain/conditions';
 import { compareWithFittedSetup } from '../../domain/fittedSetup';
+import { describeRicherForecast } from '../../domain/forecast';
 import { describeThinAir } from '../../domain/jettingNotes';
 import { formatSignedPct } from '../../domain/numberFormat';
 import { formatDuration } from '../../domain/time';
@@ -24,15 +25,16 @@ function TrackModeDisplay({ calculation, onExit }: { calculation: Calculation; o
   const { width, height } = useWindowDimensions();
   const comparison = compareWithFittedSetup(calculation, useRuns());
   const { kart, conditions, result } = calculation;
-  const thinAirText = describeThinAir(calculation);
+  const forecastText = describeRicherForecast(useJetPoints(calculation), nowMs);
+  const warningText = [forecastText, describeThinAir(calculation)].filter(Boolean).join('\n');
   const densityText = comparison && formatSignedPct(comparison.densityChangePct, 1);
   const densityCaption = comparison ? 'density since fitted' : 'No fitted setup yet';
   const ageText = formatDuration(Date.parse(conditions.fetchedAt), nowMs);
-  const mainJetSize = Math.min(width * 0.6, height * (thinAirText ? 0.22 : 0.27));
+  const mainJetSize = Math.min(width * 0.6, height * (warningText ? 0.22 : 0.27));
   const summary = [
     `Main jet ${result.mainJet}`,
     `clip ${result.clip}`,
-    thinAirText,
+    warningText,
     densityText,
     densityCaption,
     `${ageText} old`,
@@ -48,9 +50,9 @@ function TrackModeDisplay({ calculation, onExit }: { calculation: Calculation; o
         <Numeral size={mainJetSize} color="ink">
           {result.mainJet}
         </Numeral>
-        {thinAirText !== null && (
+        {warningText !== '' && (
           <Text variant="heading" color="ink" align="center">
-            {thinAirText}
+            {warningText}
           </Text>
         )}
       </Column>

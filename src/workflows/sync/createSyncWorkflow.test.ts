@@ -3,6 +3,7 @@ import { FakeCloud } from '../../../dev/fakes/FakeCloud';
 import { createSampleProfile, createSampleRun } from '../../../dev/samples/sampleRecords';
 import { createSampleSeason } from '../../../dev/samples/sampleSeason';
 import { advanceClock, launchContainer, relaunchContainer, waitForIdle } from '../../../dev/testing/launchContainer';
+import { findTrack } from '../../catalog/tracks';
 import { CloudError } from '../../services/cloud/CloudStore';
 
 const NEWER_PAYLOAD = JSON.stringify({ version: 2, kind: 'run', record: { id: 'run-1' } });
@@ -184,4 +185,16 @@ it.each([
   expect(cloud.findRecord('run-1')).toBeNull();
   await phone.resumeSync();
   expect(cloud.findRecord('run-1')).not.toBeNull();
+});
+
+it('does not let a later track choice on another device revert a profile edit', async () => {
+  const tablet = await launchDevice();
+  await advanceClock(phone.services, 1000);
+  await phone.stores.profiles.updateRecord('kart-27', { highAdjPct: 4 });
+  await advanceClock(tablet.services, 60_000);
+  tablet.chooseTrack(findTrack('imi-motorsports-complex'));
+
+  for (const device of [phone, tablet, phone]) await device.syncLogbook();
+
+  expect(phone.stores.profiles.getState().records[0].highAdjPct).toBe(4);
 });

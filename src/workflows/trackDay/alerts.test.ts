@@ -194,3 +194,39 @@ describe('without a track day', () => {
     expect(listDeliveredAlerts(app)).toHaveLength(expectedCount);
   });
 });
+
+it('corrects an announced leaner jet when its hour turns out denser', async () => {
+  const app = await startTrackDay(createStepModel(0.98));
+  await runForHours(app, 2);
+  app.services.weather.model = createStepModel(1.025);
+
+  await runForHours(app, 1);
+
+  expect(listDeliveredAlerts(app).map(({ title }) => title)).toEqual([
+    'Kart 27: main jet 139 by 13:00',
+    'Kart 27: main jet 142 now',
+  ]);
+});
+
+it('plans alerts as soon as coverage returns to a day that started without a forecast', async () => {
+  const services = createFakeServices();
+  services.weather.model = createStepModel(0.98);
+  services.connectivity.setConnected(false);
+  const app = await launchContainer({ conditions: createSampleConditions({ source: 'manual' }) }, services);
+  await app.startTrackDay();
+
+  services.connectivity.setConnected(true);
+  await waitForIdle();
+
+  expect(listPendingAlerts(app)).toHaveLength(1);
+});
+
+it('keeps the pending alerts when the background task cannot read the karts', async () => {
+  const { services, terminateApp } = await startTrackDay(createStepModel(0.98));
+  terminateApp();
+  services.storage.unreadableKeys.add('profiles:all');
+
+  await runBackgroundRefresh(createAppContainer(services));
+
+  expect(listPendingAlerts({ services })).toHaveLength(1);
+});

@@ -157,3 +157,17 @@ describe('without a track day', () => {
     expect(services.widgets.timeline).toMatchObject([{ payload: { mainJet: '' } }]);
   });
 });
+
+it('stays on the forecast jet after its hour has begun without coverage', async () => {
+  const app = await launchContainer();
+  await app.startTrackDay();
+  app.services.connectivity.setConnected(false);
+
+  await advanceClock(app.services, 2 * HOUR_MS);
+
+  expect(app.services.widgets.timeline[0].payload).toMatchObject({
+    mainJet: '139',
+    isForecast: true,
+    nextChange: 'Next: 138 at 14:00',
+  });
+});

@@ -1,6 +1,12 @@
 import { findTrack } from '../../catalog/tracks';
 import type { GlanceInput } from '../../contracts/glancePayload';
-import { type JetPoint, listJetChanges, listJetPoints, selectUpcomingPoints } from '../../domain/forecast';
+import {
+  type JetPoint,
+  listJetChanges,
+  listJetPoints,
+  selectEffectivePoints,
+  selectUpcomingPoints,
+} from '../../domain/forecast';
 import { TRACK_DAY_DURATION_MS, type TrackDay } from '../../domain/trackDay';
 import type { Stores } from '../../stores/createStores';
 import { findProfile, getActiveProfile, getCalculation } from '../../stores/selectors';
@@ -24,7 +30,7 @@ export function readOutlook(stores: Stores, trackDay: TrackDay | null, nowMs: nu
   return {
     calculation,
     points,
-    changes: listJetChanges(selectUpcomingPoints(points, nowMs)),
+    changes: listJetChanges(selectEffectivePoints(points, nowMs)),
     trackName: findTrack(calculation.conditions.trackId)?.name ?? '',
   };
 }

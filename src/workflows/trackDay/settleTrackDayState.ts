@@ -2,7 +2,6 @@ import { getReferenceAfterAlert } from '../../domain/alerts';
 import { toIsoTime } from '../../domain/time';
 import { getActiveTrackDay, type TrackDay } from '../../domain/trackDay';
 import type { Stores } from '../../stores/createStores';
-import { findProfile } from '../../stores/selectors';
 
 export function updateTrackDay(stores: Stores, changes: Partial<TrackDay>): void {
   const { trackDay } = stores.trackDay.getState();
@@ -40,7 +39,7 @@ export function endTrackDay(stores: Stores, nowMs: number): void {
 export function settleTrackDayState(stores: Stores, nowMs: number): TrackDay | null {
   recordDeliveredAlerts(stores, nowMs);
   const trackDay = getActiveTrackDay(stores.trackDay.getState().trackDay, nowMs);
-  if (trackDay && findProfile(stores, trackDay.profileId)) return trackDay;
+  if (trackDay && !stores.profiles.getEntry(trackDay.profileId)?.record.deleted) return trackDay;
   endTrackDay(stores, nowMs);
   return null;
 }

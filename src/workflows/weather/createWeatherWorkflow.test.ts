@@ -73,7 +73,8 @@ describe('an automatic refresh', () => {
 
     await reopenAfter(app, 2 * HOUR_MS);
 
-    expect(getWeather(app)).toMatchObject({ conditions, hourly: { length: 49 } });
+    // 49 new hours, and the two past hours back to the reading.
+    expect(getWeather(app)).toMatchObject({ conditions, hourly: { length: 51 } });
   });
 
   it('replaces a manual reading that is over 3 h old', async () => {
@@ -177,4 +178,14 @@ it.each([
   await app.refreshWeather('user');
 
   expect(app.stores.runtime.getState().suggestedTrackId).toBe(expectedTrackId);
+});
+
+it('replaces an estimated altitude once the device has one', async () => {
+  const app = await launchAt({ ...MILAN, altitudeM: null }, { conditions: null });
+  await app.refreshWeather('user');
+  app.services.location.position = MILAN;
+
+  await app.refreshWeather('user');
+
+  expect(getWeather(app)).toMatchObject({ conditions: { altitudeM: 620 }, isAltitudeEstimated: false });
 });

@@ -11,9 +11,9 @@ import {
   type ConditionsEntry,
 } from '../../domain/weatherTransitions';
 import type { WeatherFetchStatus } from '../../stores/runtimeState';
-import { getActiveProfile } from '../../stores/selectors';
 import type { WorkflowContext } from '../WorkflowContext';
 import { findFetchSite, getProtectedReading, type RefreshTrigger } from './findFetchSite';
+import { setTrackType } from './setTrackType';
 
 const RETRY_DELAY_MS = 5000;
 
@@ -93,8 +93,8 @@ export function createWeatherWorkflow(context: WorkflowContext): WeatherWorkflow
     const nextState = applyEntry(state, entry, findTrack(state.chosenTrack?.trackId), services.clock.getNowMs());
     stores.runtime.setState({ weatherFetch: { kind: 'idle' }, userReading: 'unseen' });
     stores.weather.updateState(nextState);
-    const isForecastInvalidated = state.hourly.length > 0 && nextState.hourly.length === 0;
-    if (isForecastInvalidated) void refreshWeather('foreground');
+    // This fetches only the forecast for a typed reading, and both for a fetched reading that has moved.
+    if (nextState.hourly.length === 0) void refreshWeather('foreground');
   }
 
   function chooseTrack(track: Track | null): void {
@@ -105,9 +105,7 @@ export function createWeatherWorkflow(context: WorkflowContext): WeatherWorkflow
     stores.weather.updateState(applyTrackChoice(state, track, services.clock.getNowMs()));
     if (!track) return;
 
-    const profile = getActiveProfile(stores);
-    if (profile && profile.trackType !== track.trackType)
-      void stores.profiles.updateRecord(profile.id, { trackType: track.trackType });
+    setTrackType(stores, track.trackType);
 
     const isFetchedElsewhere = state.conditions?.source === 'forecast' && !isSameSite(state.conditions, track);
     if (isFetchedElsewhere || (wasFetching && isDetectedTrack)) void refreshWeather('user');

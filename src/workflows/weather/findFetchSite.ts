@@ -28,8 +28,11 @@ async function findSiteOfReading(context: WorkflowContext, reading: Conditions):
 
 export async function findFetchSite(context: WorkflowContext, trigger: RefreshTrigger): Promise<Site | null> {
   const { services, stores } = context;
-  const { conditions, chosenTrack } = stores.weather.getState();
-  if (trigger === 'background') return conditions && getReadingSite(conditions);
+  const { conditions, chosenTrack, isAltitudeEstimated } = stores.weather.getState();
+  if (trigger === 'background') {
+    const site = conditions && getReadingSite(conditions);
+    return site && isAltitudeEstimated ? { ...site, altitudeM: undefined } : site;
+  }
 
   const protectedReading = getProtectedReading(context, trigger);
   if (protectedReading) return findSiteOfReading(context, protectedReading);
@@ -40,5 +43,5 @@ export async function findFetchSite(context: WorkflowContext, trigger: RefreshTr
   if (trigger === 'user') await services.location.requestPermission();
   const device = await locateDevice(context);
   if (trigger === 'user' && device) suggestTrack(context, device);
-  return resolveSite(device, track, conditions);
+  return resolveSite(device, track, isAltitudeEstimated ? null : conditions);
 }

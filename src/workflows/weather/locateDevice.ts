@@ -1,7 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { TRACKS } from '../../catalog/tracks';
+import { findTrack, TRACKS } from '../../catalog/tracks';
 import type { DevicePosition } from '../../domain/position';
+import { isDeviceNear, isTrackChoiceRecent } from '../../domain/site';
 import { toIsoTime } from '../../domain/time';
 import { detectTrack } from '../../domain/track';
 import type { TrackDecision } from '../../domain/weather';
@@ -27,6 +28,20 @@ export function suggestTrack(context: WorkflowContext, position: DevicePosition)
   if (track && !decisions.some((decision) => decision?.trackId === track.id)) {
     context.stores.runtime.setState({ suggestedTrackId: track.id });
   }
+}
+
+/** Does for typed conditions what a fetch does: drops an old track that the device has left and, offline, detects one. */
+export async function reviewChosenTrack(context: WorkflowContext): Promise<void> {
+  const { weather, runtime } = context.stores;
+  const position = await locateDevice(context);
+  if (!position) return;
+
+  const { chosenTrack } = weather.getState();
+  const oldTrack = isTrackChoiceRecent(chosenTrack, context.services.clock.getNowMs())
+    ? null
+    : findTrack(chosenTrack?.trackId);
+  if (oldTrack && !isDeviceNear(position, oldTrack)) weather.updateState({ chosenTrack: null });
+  if (!runtime.getState().isConnected) suggestTrack(context, position);
 }
 
 export function declineTrack(context: WorkflowContext, trackId: string): void {
