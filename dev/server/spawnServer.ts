@@ -2,13 +2,22 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-/** Starts the production backend as a child process on a free loopback port. */
+import { scripts } from '../../package.json';
+
+/** Runs the command of `npm run server` as a child process on a free loopback port. */
 export async function spawnServer(
   environment: Record<string, string>,
 ): Promise<{ origin: string; child: ChildProcess }> {
-  const child = spawn(process.execPath, ['--require', 'tsx/cjs', 'server/src/main.ts'], {
+  const child = spawn(scripts.server, {
+    shell: true,
     cwd: path.join(__dirname, '../..'),
-    env: { NODE_ENV: 'production', PORT: '0', RATE_LIMIT_PER_MINUTE: '100000000', ...environment },
+    env: {
+      PATH: process.env.PATH,
+      NODE_ENV: 'production',
+      PORT: '0',
+      RATE_LIMIT_PER_MINUTE: '100000000',
+      ...environment,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   for await (const line of createInterface(child.stdout)) {

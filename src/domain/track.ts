@@ -50,7 +50,7 @@ export function sortTracksByDistance(tracks: readonly ListedTrack[], position: P
   );
 }
 
-export function isPositionPrecise(position: DevicePosition): boolean {
+function isPositionPrecise(position: DevicePosition): boolean {
   return position.accuracyM <= TRACK_RADIUS_KM * 1000;
 }
 

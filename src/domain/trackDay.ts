@@ -6,7 +6,7 @@ export const TRACK_DAY_DURATION_MS = 12 * HOUR_MS;
 export const TRACK_DAY_STATES = ['active', 'ended'] as const;
 
 /** iOS ends a Live Activity this long after its start. */
-export const LIVE_ACTIVITY_LIFETIME_MS = 8 * HOUR_MS;
+const LIVE_ACTIVITY_LIFETIME_MS = 8 * HOUR_MS;
 const LIVE_ACTIVITY_REMINDER_AFTER_MS = 7.5 * HOUR_MS;
 
 export interface LiveActivityRecord {

@@ -46,6 +46,8 @@ const TrackMatches = memo(function TrackMatches(props: TrackPickerProps & { quer
     <FlatList
       data={matches}
       windowSize={3}
+      // Keys by index let a new query update the mounted rows instead of replacing them.
+      keyExtractor={(_, index) => String(index)}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -11,9 +11,6 @@ import { formatFixed, joinDetails, joinUnit } from '../../../src/domain/numberFo
 import { SHARED_JETTING_CAUTION, type SnapshotContent } from '../../../src/domain/snapshot';
 import { formatDensity, formatQuantity, METRIC_UNITS, type Unit } from '../../../src/domain/units';
 
-/** A snapshot has no time zone, which would reveal its location. */
-const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' });
-
 function renderFigure(label: string, value: string, usValue: string | null = null): Html {
   return html`<div>
     <dt>${label}</dt>
@@ -62,7 +59,8 @@ function renderConditionsCard({ conditions, result }: SnapshotContent): Html {
 export function createSnapshotPage(snapshot: SnapshotContent, locator: SnapshotLocator): Page {
   const { engineName, homologationCode, fuelLabel, result, conditions } = snapshot;
   const icingText = describeFullThrottleRisk(result.icing);
-  const dateText = `${DATE_FORMAT.format(Date.parse(snapshot.createdAt))} UTC`;
+  // A snapshot has no time zone, which would reveal its location.
+  const dateText = new Date(snapshot.createdAt).toUTCString().replace(/:\d\d GMT$/, ' UTC');
   return {
     title: `${engineName}: main jet ${result.mainJet}, clip ${result.clip}`,
     description: joinDetails([formatReading(conditions, METRIC_UNITS), fuelLabel]),

@@ -13,9 +13,22 @@ function renderInterpolation(value: Interpolation): string {
   return typeof value === 'object' ? value.markup : escapeHtml(String(value));
 }
 
-/** A template tag that escapes every interpolated string. Prettier formats templates with this tag name. */
-export function html(strings: TemplateStringsArray, ...values: Interpolation[]): Html {
-  return {
-    markup: strings.reduce((markup, text, index) => markup + renderInterpolation(values[index - 1] ?? null) + text),
-  };
+const compactTextsByTemplate = new WeakMap<TemplateStringsArray, string[]>();
+
+/** Removes the source indentation, once per template. */
+function getCompactTexts(template: TemplateStringsArray): string[] {
+  let texts = compactTextsByTemplate.get(template);
+  if (!texts) {
+    texts = template.map((text) => text.replace(/\s+/g, ' '));
+    compactTextsByTemplate.set(template, texts);
+  }
+  return texts;
+}
+
+/** A template tag that escapes every interpolated string. By convention it is named after its language. */
+export function html(template: TemplateStringsArray, ...values: Interpolation[]): Html {
+  const markup = getCompactTexts(template).reduce(
+    (result, text, index) => result + renderInterpolation(values[index - 1] ?? null) + text,
+  );
+  return { markup };
 }

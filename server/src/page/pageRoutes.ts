@@ -14,7 +14,10 @@ export function registerPageRoutes(
 ): void {
   function sendPage(reply: FastifyReply, statusCode: number, page: Page): FastifyReply {
     const origin = `${reply.request.protocol}://${reply.request.host}`;
-    return reply.code(statusCode).type('text/html; charset=utf-8').send(renderDocument(page, { origin, appStoreUrl }));
+    return reply
+      .code(statusCode)
+      .type('text/html; charset=utf-8')
+      .send(Buffer.from(renderDocument(page, { origin, appStoreUrl })));
   }
 
   server.get<{ Params: { id: string } }>('/s/:id', (request, reply) => {

@@ -36,7 +36,7 @@ const responseSchema = object({
 }).required();
 
 /** MET Norway reduces pressure with the actual temperature (QFF). Used as QNH, it is up to 1.7 % too lean at 1,500 m. */
-export function convertQffToQnhHpa(qffHpa: number, tempC: number, altitudeM: number): number {
+function convertQffToQnhHpa(qffHpa: number, tempC: number, altitudeM: number): number {
   const stationPressureHpa =
     qffHpa * (1 + (LAPSE_RATE_K_PER_M * altitudeM) / (tempC + ZERO_CELSIUS_K)) ** -ISA_PRESSURE_EXPONENT;
   return stationPressureHpa / calculateIsaPressureRatio(altitudeM);
