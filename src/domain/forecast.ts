@@ -99,8 +99,13 @@ export function selectEffectivePoints(points: readonly JetPoint[], nowMs: number
 }
 
 /** Returns a warning when the forecast for the current hour needs a richer setting than the reading. */
-export function describeRicherForecast(points: readonly JetPoint[], nowMs: number): string | null {
-  const [reading, current] = selectEffectivePoints(points, nowMs, nowMs);
+export function describeRicherForecast(
+  calculation: Calculation,
+  hourly: readonly ForecastHour[],
+  nowMs: number,
+): string | null {
+  const relevantHours = hourly.filter(({ time }) => Date.parse(time) <= nowMs);
+  const [reading, current] = selectEffectivePoints(listJetPoints(calculation, relevantHours), nowMs);
   if (!reading || !current || (current.mainJet <= reading.mainJet && current.clip <= reading.clip)) return null;
   return `The forecast now needs ${formatSettingChange(current, reading)}`;
 }

@@ -14,6 +14,7 @@ export interface RecordEntry<Item extends SyncedRecord> {
  * total and all devices converge. Positive when `first` wins, 0 when the records are equal.
  */
 export function compareRecordVersions(first: SyncedRecord, second: SyncedRecord): number {
+  if (first === second) return 0;
   const order =
     Date.parse(first.updatedAt) - Date.parse(second.updatedAt) || Number(first.deleted) - Number(second.deleted);
   if (order !== 0) return order;

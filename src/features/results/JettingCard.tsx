@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { FittedSection } from './FittedSection';
-import { useJetPoints } from '../../container/stateHooks';
+import { useWeather } from '../../container/stateHooks';
 import { describeAdjustments } from '../../domain/adjustments';
 import type { Calculation } from '../../domain/calculation';
 import { describeRicherForecast } from '../../domain/forecast';
@@ -26,7 +26,7 @@ interface JettingCardProps {
 export function JettingCard({ calculation, leanWarning, nowMs }: JettingCardProps): ReactNode {
   const navigation = useNavigation();
   const { profile } = calculation.kart;
-  const forecastText = describeRicherForecast(useJetPoints(calculation), nowMs);
+  const forecastText = describeRicherForecast(calculation, useWeather().hourly, nowMs);
   const thinAirText = describeThinAir(calculation);
 
   return (

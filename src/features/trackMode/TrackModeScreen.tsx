@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useFullBrightness } from './useFullBrightness';
-import { useActiveProfile, useCalculation, useJetPoints, useRuns } from '../../container/stateHooks';
+import { useActiveProfile, useCalculation, useWeather, useRuns } from '../../container/stateHooks';
 import { useNowMs } from '../../container/useNowMs';
 import type { Calculation } from '../../domain/calculation';
 import { isReadingStale } from '../../domain/conditions';
@@ -25,7 +25,7 @@ function TrackModeDisplay({ calculation, onExit }: { calculation: Calculation; o
   const { width, height } = useWindowDimensions();
   const comparison = compareWithFittedSetup(calculation, useRuns());
   const { kart, conditions, result } = calculation;
-  const forecastText = describeRicherForecast(useJetPoints(calculation), nowMs);
+  const forecastText = describeRicherForecast(calculation, useWeather().hourly, nowMs);
   const warningText = [forecastText, describeThinAir(calculation)].filter(Boolean).join('\n');
   const densityText = comparison && formatSignedPct(comparison.densityChangePct, 1);
   const densityCaption = comparison ? 'density since fitted' : 'No fitted setup yet';
