@@ -105,8 +105,13 @@ hgroup p,
   padding-top: 12px;
   border-top: 1px solid rgb(0 0 0 / 18%);
 }
+.main-jet {
+  display: grid;
+  align-content: space-between;
+}
 .main-jet dd {
-  font-size: clamp(96px, 33vw, 180px);
+  font-size: clamp(72px, 60vw - 116px, 180px);
+  font-variant-numeric: tabular-nums;
   line-height: 1;
 }
 .clip {
@@ -160,6 +165,7 @@ hgroup p,
 }
 .caution {
   text-align: center;
+  text-wrap: balance;
 }
 
 .message {

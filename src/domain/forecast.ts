@@ -127,5 +127,5 @@ export function getMainJetRange(points: readonly JetSetting[]): Range {
 
 /** Formats `setting` as "139", or as "139, clip 2" when the clip differs from `previous`. */
 export function formatSettingChange(setting: JetSetting, previous: JetSetting): string {
-  return setting.clip === previous.clip ? String(setting.mainJet) : `${setting.mainJet}, clip ${setting.clip}`;
+  return setting.clip === previous.clip ? String(setting.mainJet) : `${setting.mainJet}, clip\u00A0${setting.clip}`;
 }
