@@ -13,6 +13,11 @@ export interface AirInput extends Record<AirFieldName, string> {
   pressureKind: PressureKind;
 }
 
+/** The altitude belongs to the site, so editing it alone does not make a reading manual or renew its age. */
+export function hasWeatherEdit(editedNames: readonly (keyof AirInput)[]): boolean {
+  return editedNames.some((name) => name !== 'altitudeM');
+}
+
 export function getAirFields(units: UnitPreferences): Record<AirFieldName, NumberField> {
   return {
     tempC: { label: 'Temperature', range: TEMPERATURE_RANGE_C, unit: UNITS[units.tempUnit] },

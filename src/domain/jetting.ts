@@ -82,3 +82,7 @@ export function calculateJetting(parameters: JettingParameters, densityKgM3: num
 export function isSameSetting(first: JetSetting, second: JetSetting): boolean {
   return first.mainJet === second.mainJet && first.clip === second.clip;
 }
+
+export function formatJetSetting({ mainJet, clip }: JetSetting): string {
+  return `${mainJet}, clip ${clip}`;
+}

@@ -1,6 +1,6 @@
 /** The needle diagram in SVG user units. The app and the shared web page draw the same geometry. */
 export const NEEDLE_VIEW_BOX = { width: 60, height: 150 };
-export const NEEDLE_LABEL = { x: 52, fontSize: 13, baselineOffset: 4.5 };
+export const NEEDLE_LABEL_FONT_SIZE = 13;
 export const NEEDLE_TAPER_PATH = 'M13 78a2 2 0 0 1 2-2h12a2 2 0 0 1 2 2v16l-6 54a2 2 0 0 1-4 0l-6-54z';
 export const CLIP_POSITIONS = [1, 2, 3, 4, 5];
 
@@ -15,7 +15,7 @@ export interface NeedleRectangle {
   rx: number;
 }
 
-export function getGrooveY(clip: number): number {
+function getGrooveY(clip: number): number {
   return FIRST_GROOVE_Y + (clip - 1) * GROOVE_PITCH;
 }
 
@@ -33,4 +33,14 @@ export function listNeedleRectangles(clip: number): NeedleRectangle[] {
     ...lands,
     { x: 0, y: clipY - 3.5, width: 42, height: 7, rx: 3.5 },
   ];
+}
+
+/** The number beside each groove. All but the one of groove `clip` are dimmed. */
+export function listNeedleLabels(clip: number): { position: number; x: number; y: number; opacity: number }[] {
+  return CLIP_POSITIONS.map((position) => ({
+    position,
+    x: 52,
+    y: getGrooveY(position) + 4.5,
+    opacity: position === clip ? 1 : 0.65,
+  }));
 }

@@ -1,5 +1,6 @@
 import { type Engine, type FixedParts, formatEngineName, type Homologation } from './engine';
 import { REFERENCE_FUEL } from './fuel';
+import { formatJetSetting } from './jetting';
 import type { SyncedRecord } from './syncedRecord';
 import type { TrackType } from './track';
 import { formatDensity } from './units';
@@ -85,8 +86,8 @@ export function isBaselineRequired(draft: ProfileDraft, homologation: Homologati
   return homologation.requiresBaseline || !hasSameMeteringParts(homologation, getFixedParts(draft, homologation));
 }
 
-export function formatBaseline({ mainJet, clip, densityKgM3 }: Baseline): string {
-  return `${mainJet}, clip ${clip} at ${formatDensity(densityKgM3)}`;
+export function formatBaseline(baseline: Baseline): string {
+  return `${formatJetSetting(baseline)} at ${formatDensity(baseline.densityKgM3)}`;
 }
 
 /** Adjustments are relative to the base jet, so they reset with it. */

@@ -1,9 +1,9 @@
 import { html, type Html } from './html';
 import {
   CLIP_POSITIONS,
-  getGrooveY,
+  listNeedleLabels,
   listNeedleRectangles,
-  NEEDLE_LABEL,
+  NEEDLE_LABEL_FONT_SIZE,
   NEEDLE_TAPER_PATH,
   NEEDLE_VIEW_BOX,
 } from '../../../src/domain/needleGeometry';
@@ -12,16 +12,15 @@ function createNeedleSvg(clip: number): Html {
   const rectangles = listNeedleRectangles(clip).map(
     ({ x, y, width, height, rx }) => html`<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" />`,
   );
-  const labels = CLIP_POSITIONS.map((position) => {
-    const y = getGrooveY(position) + NEEDLE_LABEL.baselineOffset;
-    return html`<text x="${NEEDLE_LABEL.x}" y="${y}" opacity="${position === clip ? 1 : 0.65}">${position}</text>`;
-  });
+  const labels = listNeedleLabels(clip).map(
+    ({ position, x, y, opacity }) => html`<text x="${x}" y="${y}" opacity="${opacity}">${position}</text>`,
+  );
   return html`<svg
     class="needle"
     role="img"
     aria-label="Clip in groove ${clip} of 5, counted from the top"
     viewBox="0 0 ${NEEDLE_VIEW_BOX.width} ${NEEDLE_VIEW_BOX.height}"
-    font-size="${NEEDLE_LABEL.fontSize}"
+    font-size="${NEEDLE_LABEL_FONT_SIZE}"
   >
     ${rectangles}
     <path d="${NEEDLE_TAPER_PATH}" />

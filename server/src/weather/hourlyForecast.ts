@@ -9,16 +9,23 @@ const FORECAST_HORIZON_MS = 48 * HOUR_MS;
 const hoursByForecast = new WeakMap<Forecast, { startMs: number; hoursByOffset: Map<number, ForecastHour[]> }>();
 const jsonByHours = new WeakMap<ForecastHour[], string>();
 
+/** The cached hours of `forecast` by temperature offset. The cache restarts when `startMs` changes. */
+function getHoursCache(forecast: Forecast, startMs: number): Map<number, ForecastHour[]> {
+  const cache = hoursByForecast.get(forecast);
+  if (cache?.startMs === startMs) return cache.hoursByOffset;
+  const hoursByOffset = new Map<number, ForecastHour[]>();
+  hoursByForecast.set(forecast, { startMs, hoursByOffset });
+  return hoursByOffset;
+}
+
 /** The current hour and the next 48, adjusted to `altitudeM`. They are selected by time, because later steps widen. */
 export function listForecastHours(forecast: Forecast, altitudeM: number, nowMs: number): ForecastHour[] {
   const startMs = Math.floor(nowMs / HOUR_MS) * HOUR_MS;
   const offsetK = roundToDecimals(LAPSE_RATE_K_PER_M * (forecast.altitudeM - altitudeM), 1);
-  if (hoursByForecast.get(forecast)?.startMs !== startMs)
-    hoursByForecast.set(forecast, { startMs, hoursByOffset: new Map() });
-  const hoursByOffset = hoursByForecast.get(forecast)?.hoursByOffset;
+  const hoursByOffset = getHoursCache(forecast, startMs);
 
   const hours =
-    hoursByOffset?.get(offsetK) ??
+    hoursByOffset.get(offsetK) ??
     forecast.steps
       .filter(({ timeMs }) => timeMs >= startMs && timeMs <= startMs + FORECAST_HORIZON_MS)
       .map(({ time, tempC, rhPct, pressureHpa }) => ({
@@ -27,7 +34,7 @@ export function listForecastHours(forecast: Forecast, altitudeM: number, nowMs: 
         rhPct,
         pressureHpa,
       }));
-  hoursByOffset?.set(offsetK, hours);
+  hoursByOffset.set(offsetK, hours);
   return hours;
 }
 

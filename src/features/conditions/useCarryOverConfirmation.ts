@@ -1,7 +1,7 @@
 import { findTrack } from '../../catalog/tracks';
 import { useContainer } from '../../container/ContainerContext';
 import { useSettings, useWeather } from '../../container/stateHooks';
-import { AIR_FIELD_NAMES, type AirInput, describeAirValue } from '../../domain/airInput';
+import { AIR_FIELD_NAMES, type AirInput, describeAirValue, hasWeatherEdit } from '../../domain/airInput';
 import { isReadingStale } from '../../domain/conditions';
 import { isReadingNear } from '../../domain/site';
 import { formatDataAge } from '../../domain/time';
@@ -18,7 +18,7 @@ export function useCarryOverConfirmation(): ConfirmCarryOver {
   const track = findTrack(chosenTrack?.trackId);
 
   return (editedNames, onConfirm) => {
-    const isTyped = editedNames.some((name) => name !== 'altitudeM');
+    const isTyped = hasWeatherEdit(editedNames);
     const carriedNames = AIR_FIELD_NAMES.filter(
       (name) => !editedNames.includes(name) && !(name === 'altitudeM' && track),
     );

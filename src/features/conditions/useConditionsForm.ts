@@ -8,7 +8,7 @@ import { findTrack } from '../../catalog/tracks';
 import { useContainer } from '../../container/ContainerContext';
 import { useRuntimeValue, useSettings, useWeather } from '../../container/stateHooks';
 import type { AirReading } from '../../domain/air';
-import { type AirInput, formatAirInput, parseAirFields, parseAirInput } from '../../domain/airInput';
+import { type AirInput, formatAirInput, hasWeatherEdit, parseAirFields, parseAirInput } from '../../domain/airInput';
 import { getEditableReading, isStationPressureDisplaced } from '../../domain/site';
 import { useDiscardGuard } from '../../layouts/useDiscardGuard';
 import { createAirInputSchema } from '../../ui/form/textSchemas';
@@ -74,7 +74,7 @@ export function useConditionsForm(): ConditionsForm {
 
   function saveReading(reading: AirReading): void {
     if (editedNames.length > 0 || conditions?.trackId !== (track?.id ?? null)) {
-      container.saveConditions({ reading, isTyped: editedNames.some((name) => name !== 'altitudeM') });
+      container.saveConditions({ reading, isTyped: hasWeatherEdit(editedNames) });
     }
     container.services.haptics.playLightImpact();
     liftGuard();

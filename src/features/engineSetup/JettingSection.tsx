@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useEngineDraft } from './EngineSetupContext';
 import { getHomologation } from '../../catalog/engines';
 import { getFuel } from '../../catalog/fuels';
+import { formatJetSetting } from '../../domain/jetting';
 import { formatCount } from '../../domain/numberFormat';
 import { isBaselineRequired, type ProfileDraft } from '../../domain/profile';
 import { formatDensity } from '../../domain/units';
@@ -16,7 +17,7 @@ function describeBaseline(draft: ProfileDraft): { title: string; subtitle: strin
   const { baseline } = draft;
   if (baseline) {
     return {
-      title: `Baseline: ${baseline.mainJet}, clip ${baseline.clip}`,
+      title: `Baseline: ${formatJetSetting(baseline)}`,
       subtitle: `Ran well at ${formatDensity(baseline.densityKgM3)}. Another engine, needle or spray nozzle clears it.`,
     };
   }

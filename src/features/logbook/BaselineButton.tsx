@@ -4,7 +4,7 @@ import { resolveKart } from '../../catalog/resolveKart';
 import { useContainer } from '../../container/ContainerContext';
 import { useProfiles, useWeather } from '../../container/stateHooks';
 import { calculateAirProperties } from '../../domain/air';
-import { calculateJetting } from '../../domain/jetting';
+import { calculateJetting, formatJetSetting } from '../../domain/jetting';
 import { createBaselineFromRun } from '../../domain/learning';
 import { type EngineProfile, setBaseline } from '../../domain/profile';
 import type { Run } from '../../domain/run';
@@ -23,8 +23,7 @@ export function BaselineButton({ run }: { run: Run }): ReactNode {
 
   function describeSetting(candidate: EngineProfile): string {
     const { densityKgM3 } = calculateAirProperties(conditions ?? run.conditions);
-    const { mainJet, clip } = calculateJetting(resolveKart(candidate).parameters, densityKgM3);
-    return `${mainJet}, clip ${clip}`;
+    return formatJetSetting(calculateJetting(resolveKart(candidate).parameters, densityKgM3));
   }
 
   function saveProfile(updatedProfile: EngineProfile): void {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { JetSetting } from '../../domain/jetting';
+import { formatJetSetting, type JetSetting } from '../../domain/jetting';
 import { CLIP_RANGE, MAIN_JET_RANGE } from '../../domain/limits';
 import { getRunSetting, type Run } from '../../domain/run';
 import { Button } from '../../ui/Button';
@@ -26,7 +26,7 @@ export function FittedCard({ run, onChange }: { run: Run; onChange: (changes: Pa
         {!isRecorded && (
           <ListRow title="Not recorded">
             <Button
-              label={`I fitted ${setting.mainJet}, clip ${setting.clip}`}
+              label={`I fitted ${formatJetSetting(setting)}`}
               icon="check"
               size="small"
               onPress={() => recordSetting({})}

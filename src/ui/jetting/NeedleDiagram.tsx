@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { Path, Rect, Svg, Text as SvgText } from 'react-native-svg';
 
 import {
-  CLIP_POSITIONS,
-  getGrooveY,
+  listNeedleLabels,
   listNeedleRectangles,
-  NEEDLE_LABEL,
+  NEEDLE_LABEL_FONT_SIZE,
   NEEDLE_TAPER_PATH,
   NEEDLE_VIEW_BOX,
 } from '../../domain/needleGeometry';
@@ -37,15 +36,14 @@ export const NeedleDiagram = memo(function NeedleDiagram({
           <Rect key={index} {...rectangle} fill={fill} />
         ))}
         <Path d={NEEDLE_TAPER_PATH} fill={fill} />
-        {CLIP_POSITIONS.map((position) => (
+        {listNeedleLabels(clip).map(({ position, ...attributes }) => (
           <SvgText
             key={position}
-            x={NEEDLE_LABEL.x}
-            y={getGrooveY(position) + NEEDLE_LABEL.baselineOffset}
+            {...attributes}
             fill={fill}
-            opacity={position === clip ? 1 : 0.65}
+
             fontFamily={position === clip ? FONTS.semiBold : FONTS.regular}
-            fontSize={NEEDLE_LABEL.fontSize}
+            fontSize={NEEDLE_LABEL_FONT_SIZE}
             textAnchor="middle"
           >
             {position}
